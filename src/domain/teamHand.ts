@@ -1,0 +1,51 @@
+import {
+  countClassicCanastas,
+  EMPTY_CLASSIC_TEAM_HAND,
+  setClassicWentOut,
+  type ClassicTeamHand,
+} from './classic/classicTeamHand';
+import type { SpecialHand } from './modernAmerican/modernAmericanRules';
+import {
+  countModernAmericanCanastas,
+  EMPTY_MODERN_AMERICAN_TEAM_HAND,
+  type ModernAmericanTeamHand,
+} from './modernAmerican/modernAmericanTeamHand';
+import type { RuleSet } from './ruleSet';
+import type { WentOut } from './sharedTeamHand';
+
+/** What one team did in one hand. */
+export type TeamHand = ClassicTeamHand | ModernAmericanTeamHand;
+
+export type TeamHandField = keyof ClassicTeamHand | keyof ModernAmericanTeamHand;
+
+export function createEmptyTeamHand(rules: RuleSet): TeamHand {
+  return { ...(rules.variant === 'classic' ? EMPTY_CLASSIC_TEAM_HAND : EMPTY_MODERN_AMERICAN_TEAM_HAND) };
+}
+
+export function isClassicTeamHand(teamHand: TeamHand): teamHand is ClassicTeamHand {
+  return 'melded' in teamHand;
+}
+
+export function requireClassicTeamHand(teamHand: TeamHand): ClassicTeamHand {
+  if (isClassicTeamHand(teamHand)) return teamHand;
+  throw new Error('teamHand variant mismatch: expected=classic, actual=modernAmerican');
+}
+
+export function requireModernAmericanTeamHand(teamHand: TeamHand): ModernAmericanTeamHand {
+  if (!isClassicTeamHand(teamHand)) return teamHand;
+  throw new Error('teamHand variant mismatch: expected=modernAmerican, actual=classic');
+}
+
+export function getSpecialHand(teamHand: TeamHand): SpecialHand | null {
+  return isClassicTeamHand(teamHand) ? null : teamHand.specialHand;
+}
+
+/** Counts the canastas of any kind that score, which is none under a special hand. */
+export function countCanastas(teamHand: TeamHand): number {
+  if (isClassicTeamHand(teamHand)) return countClassicCanastas(teamHand);
+  return teamHand.specialHand === null ? countModernAmericanCanastas(teamHand) : 0;
+}
+
+export function setWentOut(teamHand: TeamHand, wentOut: WentOut): TeamHand {
+  return isClassicTeamHand(teamHand) ? setClassicWentOut(teamHand, wentOut) : { ...teamHand, wentOut };
+}

@@ -1,0 +1,38 @@
+import Joi from 'joi';
+import { createFailure, createSuccess, type Result } from './result';
+
+export const MAX_NAME_LENGTHS = { player: 30, group: 30, team: 24 };
+
+export type NameKind = keyof typeof MAX_NAME_LENGTHS;
+
+export type NameIssue = { code: 'empty' } | { code: 'tooLong'; maxLength: number } | { code: 'duplicate' };
+
+/** Returns the stored form of `name`: composed, trimmed, with each run of whitespace as one space. */
+export function normalizeName(name: string): string {
+  return name.normalize('NFC').replace(/\s+/g, ' ').trim();
+}
+
+/** Returns a key that is equal for two names that differ only in case, whitespace or Unicode form. */
+export function getNameKey(name: string): string {
+  // Upper-casing first equates "ß" with "SS".
+  return normalizeName(name).normalize('NFKC').toUpperCase().toLowerCase();
+}
+
+/** Returns the normalized name. Its length is counted in code points. */
+export function validateName(
+  name: string,
+  kind: NameKind,
+  otherNames: readonly string[],
+): Result<string, NameIssue> {
+  const normalizedName = normalizeName(name);
+  const maxLength = MAX_NAME_LENGTHS[kind];
+
+  // The array of code points is validated because joi's string length counts UTF-16 code units.
+  const { error } = Joi.array().min(1).max(maxLength).validate(Array.from(normalizedName));
+  if (error) return createFailure(normalizedName === '' ? { code: 'empty' } : { code: 'tooLong', maxLength });
+
+  const nameKey = getNameKey(normalizedName);
+  if (otherNames.some((otherName) => getNameKey(otherName) === nameKey))
+    return createFailure({ code: 'duplicate' });
+  return createSuccess(normalizedName);
+}
