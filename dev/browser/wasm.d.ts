@@ -1,0 +1,5 @@
+declare module '*.wasm' {
+  /** The bundler's asset ID. */
+  const assetId: number;
+  export default assetId;
+}

@@ -1,0 +1,21 @@
+import { randomUUID } from 'expo-crypto';
+import type { Services } from '../Services';
+import { alertDialogService } from './alertDialogService';
+import { createAsyncStorage } from './createAsyncStorage';
+import { createDeviceService } from './createDeviceService';
+import { createFileService } from './createFileService';
+import { bundledFontService } from './bundledFontService';
+
+/** Creates every service except purchases, whose native module Expo Go lacks. */
+export function createPhoneServices(): Omit<Services, 'purchases'> {
+  return {
+    storage: createAsyncStorage(),
+    dialogs: alertDialogService,
+    files: createFileService(),
+    fonts: bundledFontService,
+    device: createDeviceService(),
+    getCurrentTime: () => new Date(),
+    createId: randomUUID,
+    getRandomNumber: Math.random,
+  };
+}

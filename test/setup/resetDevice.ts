@@ -1,0 +1,5 @@
+import { DEFAULT_LANGUAGE_TAG, setDeviceLocales } from './deviceLocales';
+
+beforeEach(() => {
+  setDeviceLocales(DEFAULT_LANGUAGE_TAG);
+});
