@@ -22,5 +22,7 @@ export interface AppState {
   /** Storage keys of games that could not be read or parsed. Their values stay in storage. */
   unreadableGameKeys: readonly string[];
   draftsByGameId: Readonly<Record<string, HandDraft>>;
+  /** Whether the latest draft write failed. The next draft change or `flushDrafts` retries it. */
+  hasDraftWriteFailed: boolean;
   undoEntry: UndoEntry | null;
 }

@@ -1,0 +1,11 @@
+/** Calls `processBatch` in order and yields to the event loop between batches, so input and frames continue. */
+export async function processInBatches<Item>(
+  items: readonly Item[],
+  batchSize: number,
+  processBatch: (batch: Item[], startIndex: number) => void | Promise<void>,
+): Promise<void> {
+  for (let startIndex = 0; startIndex < items.length; startIndex += batchSize) {
+    if (startIndex > 0) await new Promise((resolve) => setTimeout(resolve, 0));
+    await processBatch(items.slice(startIndex, startIndex + batchSize), startIndex);
+  }
+}

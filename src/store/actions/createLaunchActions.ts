@@ -1,0 +1,86 @@
+import type { Profile } from '../../domain/profile';
+import { createGroup, createProfile } from '../../domain/profileTransitions';
+import { PROFILE_KEY } from '../../storage/keys';
+import { readLaunchData, type StoredLaunchData } from '../../storage/readLaunchData';
+import { copyToRecoveryKey } from '../../storage/recoveryStorage';
+import type { ActionContext } from '../ActionContext';
+import type { LaunchActions } from '../AppActions';
+import { attempt } from '../attempt';
+import { commitPendingGroupRemovals, commitProfile } from '../commits';
+import { CONFLICT } from '../commonResults';
+import { upsertGames } from '../gamesByGroupId';
+
+export function createLaunchActions(context: ActionContext): LaunchActions {
+  const { services, getState, setState, enqueue, gameLoader, draftWriter } = context;
+
+  function createFirstProfile(groupName: string): Profile {
+    return createProfile(createGroup(services.createId(), groupName, services.getCurrentTime()));
+  }
+
+  function openStoredData({ profile, storedGames, drafts, remainingGameKeys }: StoredLaunchData): void {
+    gameLoader.setRemainingKeys(remainingGameKeys);
+    draftWriter.setStoredDrafts(drafts);
+    setState({
+      launchStatus: 'ready',
+      profile,
+      gamesByGroupId: upsertGames({}, storedGames.games),
+      gameLoadStatus: remainingGameKeys.length === 0 ? 'complete' : 'loading',
+      unreadableGameKeys: storedGames.unreadableKeys,
+    });
+    // A failure stays visible in `gameLoadStatus` or `deletedGroupIds`, and is retried from there.
+    void gameLoader.loadRemainingGames();
+    void enqueue(() => commitPendingGroupRemovals(context));
+  }
+
+  async function launch(defaultGroupName: string): Promise<void> {
+    if (getState().launchStatus === 'ready') return;
+    setState({
+      launchStatus: 'loading',
+      gameLoadStatus: 'loading',
+      gamesByGroupId: {},
+      unreadableGameKeys: [],
+    });
+
+    const result = await attempt('readFailed', () => readLaunchData(services.storage));
+    if (!result.ok) return setState({ launchStatus: 'readFailed' });
+
+    const launchData = result.value;
+    switch (launchData.status) {
+      case 'stored':
+        return openStoredData(launchData);
+      case 'empty':
+        // The first change writes this profile, so a full disk cannot block the first launch.
+        return setState({
+          launchStatus: 'ready',
+          profile: createFirstProfile(defaultGroupName),
+          gameLoadStatus: 'complete',
+        });
+      case 'profileUnreadable':
+        gameLoader.setRemainingKeys(launchData.remainingGameKeys);
+        return setState({ launchStatus: 'profileUnreadable' });
+      case 'newerFormat':
+        return setState({ launchStatus: 'newerFormat' });
+    }
+  }
+
+  return {
+    launch: (defaultGroupName) => enqueue(() => launch(defaultGroupName)),
+
+    waitUntilGamesLoaded: gameLoader.loadRemainingGames,
+
+    startOver: (defaultGroupName) =>
+      enqueue(async () => {
+        if (getState().launchStatus !== 'profileUnreadable') return CONFLICT;
+        const copy = await attempt('writeFailed', () =>
+          copyToRecoveryKey(services.storage, PROFILE_KEY, services.createId()),
+        );
+        if (!copy.ok) return copy;
+
+        const result = await commitProfile(context, createFirstProfile(defaultGroupName), {
+          launchStatus: 'ready',
+        });
+        if (result.ok) void gameLoader.loadRemainingGames();
+        return result;
+      }),
+  };
+}

@@ -1,0 +1,54 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Services } from '../services/Services';
+import type { ActionContext } from './ActionContext';
+import { createDraftActions } from './actions/createDraftActions';
+import { createGameActions } from './actions/createGameActions';
+import { createGroupActions } from './actions/createGroupActions';
+import { createHandActions } from './actions/createHandActions';
+import { createLaunchActions } from './actions/createLaunchActions';
+import { createPlayerActions } from './actions/createPlayerActions';
+import { createProActions } from './actions/createProActions';
+import { createSettingsActions } from './actions/createSettingsActions';
+import type { AppActions } from './AppActions';
+import type { AppState } from './AppState';
+import { createDraftWriter } from './createDraftWriter';
+import { createGameLoader } from './createGameLoader';
+import { createSerialQueue } from './createSerialQueue';
+
+export type AppStore = StoreApi<AppState> & { actions: AppActions };
+
+const INITIAL_STATE: AppState = {
+  launchStatus: 'loading',
+  profile: null,
+  gamesByGroupId: {},
+  gameLoadStatus: 'loading',
+  unreadableGameKeys: [],
+  draftsByGameId: {},
+  hasDraftWriteFailed: false,
+  undoEntry: null,
+};
+
+export function createAppStore(services: Services): AppStore {
+  const store = createStore<AppState>(() => INITIAL_STATE);
+  const enqueue = createSerialQueue();
+  const context: ActionContext = {
+    services,
+    getState: store.getState,
+    setState: store.setState,
+    enqueue,
+    gameLoader: createGameLoader(store, services.storage),
+    draftWriter: createDraftWriter(store, services.storage, enqueue),
+  };
+
+  const actions: AppActions = {
+    ...createLaunchActions(context),
+    ...createSettingsActions(context),
+    ...createPlayerActions(context),
+    ...createGroupActions(context),
+    ...createGameActions(context),
+    ...createHandActions(context),
+    ...createDraftActions(context),
+    ...createProActions(context),
+  };
+  return { ...store, actions };
+}

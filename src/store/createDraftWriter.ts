@@ -1,0 +1,92 @@
+import type { StoreApi } from 'zustand/vanilla';
+import { hasDraftChanges, type HandDraft } from '../domain/handDraft';
+import type { KeyValueStorage } from '../services/KeyValueStorage';
+import { removeDraft, writeDraft } from '../storage/draftStorage';
+import type { ActionResult } from './AppActions';
+import type { AppState } from './AppState';
+import { attempt } from './attempt';
+import type { Enqueue } from './createSerialQueue';
+import { findLoadedGame } from './gamesByGroupId';
+import { omitKey } from './omitKey';
+
+export const DRAFT_DEBOUNCE_MS = 300;
+
+/** Changes drafts in memory at once and brings the storage up to date afterwards. */
+export interface DraftWriter {
+  /** Publishes drafts that were read from the storage. */
+  setStoredDrafts: (drafts: readonly HandDraft[]) => void;
+  setDraft: (draft: HandDraft) => void;
+  discardDraft: (gameId: string) => void;
+  flushDrafts: () => Promise<ActionResult>;
+}
+
+export function createDraftWriter(
+  store: StoreApi<AppState>,
+  storage: KeyValueStorage,
+  enqueue: Enqueue,
+): DraftWriter {
+  const storedDraftsByGameId = new Map<string, HandDraft>();
+  let debounceTimer: ReturnType<typeof setTimeout> | undefined;
+
+  /** Returns undefined for a draft without changes, which is not worth storing. */
+  function getChangedDraft(gameId: string): HandDraft | undefined {
+    const { draftsByGameId, gamesByGroupId } = store.getState();
+    const draft = draftsByGameId[gameId];
+    const game = findLoadedGame(gamesByGroupId, gameId);
+    return draft && game && hasDraftChanges(draft, game) ? draft : undefined;
+  }
+
+  function isStorageOutdated(gameId: string): boolean {
+    return getChangedDraft(gameId) !== storedDraftsByGameId.get(gameId);
+  }
+
+  async function writeOutdatedDrafts(): Promise<void> {
+    const gameIds = new Set([
+      ...storedDraftsByGameId.keys(),
+      ...Object.keys(store.getState().draftsByGameId),
+    ]);
+    for (const gameId of [...gameIds].filter(isStorageOutdated)) {
+      const draft = getChangedDraft(gameId);
+      if (draft) {
+        await writeDraft(storage, draft);
+        storedDraftsByGameId.set(gameId, draft);
+      } else {
+        await removeDraft(storage, gameId);
+        storedDraftsByGameId.delete(gameId);
+      }
+    }
+  }
+
+  function flushDrafts(): Promise<ActionResult> {
+    clearTimeout(debounceTimer);
+    return enqueue(async () => {
+      const result = await attempt('writeFailed', writeOutdatedDrafts);
+      const hasDraftWriteFailed = !result.ok;
+      if (hasDraftWriteFailed !== store.getState().hasDraftWriteFailed)
+        store.setState({ hasDraftWriteFailed });
+      return result;
+    });
+  }
+
+  return {
+    flushDrafts,
+
+    setStoredDrafts(drafts) {
+      for (const draft of drafts) storedDraftsByGameId.set(draft.gameId, draft);
+      store.setState({ draftsByGameId: Object.fromEntries(storedDraftsByGameId) });
+    },
+
+    setDraft(draft) {
+      store.setState((state) => ({ draftsByGameId: { ...state.draftsByGameId, [draft.gameId]: draft } }));
+      clearTimeout(debounceTimer);
+      debounceTimer = setTimeout(() => void flushDrafts(), DRAFT_DEBOUNCE_MS);
+    },
+
+    discardDraft(gameId) {
+      const { draftsByGameId } = store.getState();
+      if (!draftsByGameId[gameId]) return;
+      store.setState({ draftsByGameId: omitKey(draftsByGameId, gameId) });
+      void flushDrafts();
+    },
+  };
+}

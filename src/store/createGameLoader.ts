@@ -1,0 +1,53 @@
+import type { StoreApi } from 'zustand/vanilla';
+import type { Result } from '../domain/result';
+import type { KeyValueStorage } from '../services/KeyValueStorage';
+import { readGames } from '../storage/gameStorage';
+import type { AppState } from './AppState';
+import { attempt } from './attempt';
+import { SUCCESS } from './commonResults';
+import { upsertGames } from './gamesByGroupId';
+
+type LoadResult = Result<void, { code: 'readFailed' }>;
+
+/** Reads the games that the launch skipped. It runs outside the queue, so a hand can be saved meanwhile. */
+export interface GameLoader {
+  setRemainingKeys: (keys: readonly string[]) => void;
+  /** Starts the load, joins the running one or retries a failed one. */
+  loadRemainingGames: () => Promise<LoadResult>;
+}
+
+export function createGameLoader(store: StoreApi<AppState>, storage: KeyValueStorage): GameLoader {
+  let remainingKeys: readonly string[] | null = null;
+  let runningLoad: Promise<LoadResult> | null = null;
+
+  async function loadGames(keys: readonly string[]): Promise<LoadResult> {
+    const result = await attempt('readFailed', () => readGames(storage, keys));
+    runningLoad = null;
+    if (!result.ok) {
+      store.setState({ gameLoadStatus: 'failed' });
+      return result;
+    }
+    store.setState((state) => ({
+      gamesByGroupId: upsertGames(state.gamesByGroupId, result.value.games),
+      unreadableGameKeys: [...state.unreadableGameKeys, ...result.value.unreadableKeys],
+      gameLoadStatus: 'complete',
+    }));
+    return SUCCESS;
+  }
+
+  return {
+    setRemainingKeys(keys) {
+      remainingKeys = keys;
+    },
+
+    async loadRemainingGames() {
+      const { gameLoadStatus } = store.getState();
+      if (gameLoadStatus === 'complete') return SUCCESS;
+      if (remainingKeys === null) return { ok: false, error: { code: 'readFailed' } };
+
+      runningLoad ??= loadGames(remainingKeys);
+      if (gameLoadStatus === 'failed') store.setState({ gameLoadStatus: 'loading' });
+      return runningLoad;
+    },
+  };
+}
