@@ -1,0 +1,38 @@
+import { useWindowDimensions } from 'react-native';
+import { AppText } from './AppText';
+import { fitFontSize } from './fitFontSize';
+import type { ColorName } from './theme/colors';
+import { MAX_FONT_SCALE, TYPOGRAPHY } from './theme/typography';
+
+/** The lowest ratio at which iOS does not clip Besley's digits. */
+const LINE_HEIGHT_RATIO = 1.22;
+
+interface ScoreTextProps {
+  /** A formatted number. */
+  children: string;
+  size?: number;
+  /** The font shrinks to fit this width, so a score is never cut or wrapped. */
+  maxWidth?: number;
+  color?: ColorName;
+}
+
+export function ScoreText({
+  children,
+  size = TYPOGRAPHY.score.fontSize,
+  maxWidth = Infinity,
+  color,
+}: ScoreTextProps) {
+  const scaledSize = size * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontSize = fitFontSize(children, scaledSize, maxWidth);
+  const lineHeight = Math.ceil(Math.max(size, fontSize) * LINE_HEIGHT_RATIO);
+  return (
+    <AppText
+      variant="score"
+      color={color}
+      allowFontScaling={false}
+      style={{ fontSize, lineHeight, flexShrink: 0 }}
+    >
+      {children}
+    </AppText>
+  );
+}

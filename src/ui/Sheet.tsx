@@ -1,0 +1,71 @@
+import type { ComponentProps, PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from './AppText';
+import { CONTENT_COLUMN } from './theme/metrics';
+import { useColors } from './theme/ThemeContext';
+import { MAX_CONTROL_FONT_SCALE } from './theme/typography';
+import { useBottomPadding } from './useBottomPadding';
+
+/** The part of the underlying screen that stays visible above the tallest sheet. */
+const TOP_CLEARANCE = 24;
+
+type SheetProps = PropsWithChildren<{
+  title: string;
+  subtitle?: ReactNode;
+  /** A `TextButton` or `CloseButton` beside the title. */
+  action?: ReactNode;
+  /** A `ScreenFooter` or `Keypad`. */
+  footer?: ReactNode;
+  scrollViewProps?: ComponentProps<typeof ScrollView>;
+}>;
+
+/** The content of a form sheet route. The sheet fits its content, so nothing here may use `flex: 1`. */
+export function Sheet({ title, subtitle, action, footer, scrollViewProps, children }: SheetProps) {
+  const colors = useColors();
+  const bottomPadding = useBottomPadding();
+  const maxHeight = useWindowDimensions().height - useSafeAreaInsets().top - TOP_CLEARANCE;
+
+  return (
+    <View
+      role="dialog"
+      aria-label={title}
+      collapsable={false}
+      style={{ maxHeight, backgroundColor: colors.background }}
+    >
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <AppText role="heading" variant="title" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+            {title}
+          </AppText>
+          {subtitle}
+        </View>
+        {action}
+      </View>
+      <ScrollView
+        nestedScrollEnabled
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrollView}
+        contentContainerStyle={[styles.content, { paddingBottom: footer ? 4 : bottomPadding }]}
+        {...scrollViewProps}
+      >
+        {children}
+      </ScrollView>
+      {footer}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    ...CONTENT_COLUMN,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: 24,
+    paddingBottom: 12,
+    paddingRight: 6,
+  },
+  titles: { flex: 1, paddingRight: 10 },
+  scrollView: { flexGrow: 0 },
+  content: { ...CONTENT_COLUMN, gap: 12 },
+});

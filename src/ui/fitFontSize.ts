@@ -1,0 +1,10 @@
+/** Upper bounds of Besley Bold's advance widths, in em. */
+const GLYPH_WIDTH = 0.66;
+const SEPARATOR_WIDTH = 0.3;
+
+/** Returns `fontSize`, reduced until the formatted number `text` fits in `maxWidth` on one line. */
+export function fitFontSize(text: string, fontSize: number, maxWidth: number): number {
+  const separatorCount = text.replace(/[^\s.,’']/g, '').length;
+  const widthInEm = (text.length - separatorCount) * GLYPH_WIDTH + separatorCount * SEPARATOR_WIDTH;
+  return Math.min(fontSize, Math.floor(maxWidth / widthInEm));
+}
