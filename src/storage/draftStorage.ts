@@ -6,16 +6,24 @@ import { parseJson } from './parseJson';
 import { readValues } from './readValues';
 import { isDraftOfGame } from './recordShapes';
 
-/** Resolves to the stored drafts of `games`, without malformed drafts and drafts of an earlier game version. */
-export async function readDrafts(storage: KeyValueStorage, games: readonly Game[]): Promise<HandDraft[]> {
-  const values = await readValues(
-    storage,
-    games.map((game) => getDraftKey(game.id)),
-  );
-  return games.flatMap((game, index) => {
+export interface StoredDrafts {
+  drafts: HandDraft[];
+  /** The games whose stored draft belongs to another version of the game. */
+  obsoleteGameIds: string[];
+}
+
+/** Reads the drafts of `games`. An unreadable or malformed draft is in neither list. */
+export async function readDrafts(storage: KeyValueStorage, games: readonly Game[]): Promise<StoredDrafts> {
+  const keys = games.map((game) => getDraftKey(game.id));
+  const values = await readValues(storage, keys);
+  const storedDrafts: StoredDrafts = { drafts: [], obsoleteGameIds: [] };
+  for (const [index, game] of games.entries()) {
     const draft = parseJson(values[index] ?? null);
-    return isDraftOfGame(draft, game) ? [draft] : [];
-  });
+    if (!isDraftOfGame(draft, game)) continue;
+    if (draft.gameUpdatedAt === game.updatedAt) storedDrafts.drafts.push(draft);
+    else storedDrafts.obsoleteGameIds.push(game.id);
+  }
+  return storedDrafts;
 }
 
 export function writeDraft(storage: KeyValueStorage, draft: HandDraft): Promise<void> {

@@ -1,7 +1,6 @@
-import type { HandDraft } from '../domain/handDraft';
 import type { Profile } from '../domain/profile';
 import type { KeyValueStorage } from '../services/KeyValueStorage';
-import { readDrafts } from './draftStorage';
+import { readDrafts, type StoredDrafts } from './draftStorage';
 import { readGames, type StoredGames } from './gameStorage';
 import {
   filterGroupGameKeys,
@@ -20,7 +19,7 @@ export interface StoredLaunchData {
   status: 'stored';
   profile: Profile;
   storedGames: StoredGames;
-  drafts: HandDraft[];
+  storedDrafts: StoredDrafts;
   remainingGameKeys: string[];
 }
 
@@ -50,10 +49,10 @@ export async function readLaunchData(storage: KeyValueStorage): Promise<LaunchDa
   ]);
 
   const storedGames = await readGames(storage, [...launchKeys]);
-  const drafts = await readDrafts(
+  const storedDrafts = await readDrafts(
     storage,
     storedGames.games.filter((game) => draftGameIds.has(game.id)),
   );
   const remainingGameKeys = gameKeys.filter((key) => !launchKeys.has(key));
-  return { status: 'stored', profile, storedGames, drafts, remainingGameKeys };
+  return { status: 'stored', profile, storedGames, storedDrafts, remainingGameKeys };
 }

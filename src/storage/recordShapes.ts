@@ -86,11 +86,11 @@ export function isGame(value: unknown): value is Game {
 
 const isCardCounts = createTemplateCheck(EMPTY_CARD_COUNTS);
 
-/** Returns whether `value` is a draft of this version of `game`. */
+/** Returns whether `value` is a draft of any version of `game`. */
 export function isDraftOfGame(value: unknown, game: Game): value is HandDraft {
   return createObjectCheck({
     gameId: createEnumCheck([game.id]),
-    gameUpdatedAt: createEnumCheck([game.updatedAt]),
+    gameUpdatedAt: isString,
     handId: isString,
     entries: createPairCheck(TEAM_HAND_CHECKS[game.rulesSnapshot.variant]),
     cardCounts: createPairCheck((counts) => isRecord(counts) && Object.values(counts).every(isCardCounts)),

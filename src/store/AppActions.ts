@@ -7,6 +7,7 @@ import type { Result } from '../domain/result';
 import type { RuleSet } from '../domain/ruleSet';
 import type { NameIssue } from '../domain/validateName';
 import type { BuyResult, Product } from '../services/PurchaseService';
+import type { BackupActions } from './BackupActions';
 
 export type ActionError =
   | { code: 'writeFailed' }
@@ -107,4 +108,5 @@ export type AppActions = LaunchActions &
   GameActions &
   HandActions &
   DraftActions &
-  ProActions;
+  ProActions &
+  BackupActions;

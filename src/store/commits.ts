@@ -2,16 +2,17 @@ import type { Game } from '../domain/game';
 import type { Profile, Settings } from '../domain/profile';
 import { updateSettings } from '../domain/profileTransitions';
 import type { Result } from '../domain/result';
+import { attempt } from '../storage/attempt';
 import { removeGame, removeGroupGames, writeGame } from '../storage/gameStorage';
 import { writeProfile } from '../storage/profileStorage';
+import { copyProfileToRecoveryKey } from '../storage/recoveryStorage';
 import type { ActionContext } from './ActionContext';
 import type { AppState } from './AppState';
-import { attempt } from './attempt';
 import { SUCCESS } from './commonResults';
 import { omitGame, upsertGames } from './gamesByGroupId';
 import { selectProfile } from './selectors';
 
-// Each function awaits a write and changes memory only after it succeeded. Callers hold the queue.
+// Each commit function awaits a write and changes memory only after it succeeded. Callers hold the queue.
 
 export type CommitResult = Result<void, { code: 'writeFailed' }>;
 
@@ -26,43 +27,59 @@ export async function commitProfile(
   return result;
 }
 
-/** Returns the undo entry of `state`, or null when it belongs to `gameId`. */
-function omitGameUndoEntry({ undoEntry }: AppState, gameId: string): AppState['undoEntry'] {
-  return undoEntry?.previousGame.id === gameId ? null : undoEntry;
+/** Copies the unreadable stored profile to a recovery key before `profile` replaces it. */
+export async function commitRecoveredProfile(
+  context: ActionContext,
+  profile: Profile,
+): Promise<CommitResult> {
+  const { storage, createId } = context.services;
+  const copy = await attempt('writeFailed', () => copyProfileToRecoveryKey(storage, createId()));
+  return copy.ok ? commitProfile(context, profile) : copy;
 }
 
-/** Discards the draft and the undo entry of the previous version of `game`, then applies `stateChanges`. */
+/** Discards the drafts of `games` and returns the undo entry that remains valid without their old versions. */
+function invalidateGames(context: ActionContext, games: readonly Game[]): AppState['undoEntry'] {
+  for (const game of games) context.draftWriter.discardDraft(game.id);
+  const { undoEntry } = context.getState();
+  return games.some((game) => game.id === undoEntry?.previousGame.id) ? null : undoEntry;
+}
+
+/** Applies `games`, which are already stored, and `stateChanges` in one state update. */
+export function publishGames(
+  context: ActionContext,
+  games: readonly Game[],
+  stateChanges: Partial<AppState>,
+): void {
+  const undoEntry = invalidateGames(context, games);
+  context.setState((state) => ({
+    gamesByGroupId: upsertGames(state.gamesByGroupId, games),
+    undoEntry,
+    ...stateChanges,
+  }));
+}
+
 export async function commitGame(
   context: ActionContext,
   game: Game,
   stateChanges: Partial<AppState> = {},
 ): Promise<CommitResult> {
   const result = await attempt('writeFailed', () => writeGame(context.services.storage, game));
-  if (!result.ok) return result;
-  context.draftWriter.discardDraft(game.id);
-  context.setState((state) => ({
-    gamesByGroupId: upsertGames(state.gamesByGroupId, [game]),
-    undoEntry: omitGameUndoEntry(state, game.id),
-    ...stateChanges,
-  }));
-  return SUCCESS;
+  if (result.ok) publishGames(context, [game], stateChanges);
+  return result;
 }
 
 export async function commitGameRemoval(context: ActionContext, game: Game): Promise<CommitResult> {
   const result = await attempt('writeFailed', () => removeGame(context.services.storage, game));
   if (!result.ok) return result;
-  context.draftWriter.discardDraft(game.id);
-  context.setState((state) => ({
-    gamesByGroupId: omitGame(state.gamesByGroupId, game),
-    undoEntry: omitGameUndoEntry(state, game.id),
-  }));
+  const undoEntry = invalidateGames(context, [game]);
+  context.setState((state) => ({ gamesByGroupId: omitGame(state.gamesByGroupId, game), undoEntry }));
   return SUCCESS;
 }
 
 /** Removes the games of `deletedGroupIds`, then clears that list. After a failure the list is still stored. */
 export async function commitPendingGroupRemovals(context: ActionContext): Promise<CommitResult> {
-  const profile = selectProfile(context.getState());
-  if (profile.deletedGroupIds.length === 0) return SUCCESS;
+  const { profile } = context.getState();
+  if (profile === null || profile.deletedGroupIds.length === 0) return SUCCESS;
   const removal = await attempt('writeFailed', () =>
     removeGroupGames(context.services.storage, profile.deletedGroupIds),
   );

@@ -2,12 +2,14 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Services } from '../services/Services';
 import type { ActionContext } from './ActionContext';
 import { createDraftActions } from './actions/createDraftActions';
+import { createExportActions } from './actions/createExportActions';
 import { createGameActions } from './actions/createGameActions';
 import { createGroupActions } from './actions/createGroupActions';
 import { createHandActions } from './actions/createHandActions';
 import { createLaunchActions } from './actions/createLaunchActions';
 import { createPlayerActions } from './actions/createPlayerActions';
 import { createProActions } from './actions/createProActions';
+import { createRestoreActions } from './actions/createRestoreActions';
 import { createSettingsActions } from './actions/createSettingsActions';
 import type { AppActions } from './AppActions';
 import type { AppState } from './AppState';
@@ -49,6 +51,8 @@ export function createAppStore(services: Services): AppStore {
     ...createHandActions(context),
     ...createDraftActions(context),
     ...createProActions(context),
+    ...createExportActions(context),
+    ...createRestoreActions(context),
   };
   return { ...store, actions };
 }

@@ -1,10 +1,10 @@
 import type { StoreApi } from 'zustand/vanilla';
 import { hasDraftChanges, type HandDraft } from '../domain/handDraft';
 import type { KeyValueStorage } from '../services/KeyValueStorage';
-import { removeDraft, writeDraft } from '../storage/draftStorage';
+import { attempt } from '../storage/attempt';
+import { removeDraft, writeDraft, type StoredDrafts } from '../storage/draftStorage';
 import type { ActionResult } from './AppActions';
 import type { AppState } from './AppState';
-import { attempt } from './attempt';
 import type { Enqueue } from './createSerialQueue';
 import { findLoadedGame } from './gamesByGroupId';
 import { omitKey } from './omitKey';
@@ -13,8 +13,8 @@ export const DRAFT_DEBOUNCE_MS = 300;
 
 /** Changes drafts in memory at once and brings the storage up to date afterwards. */
 export interface DraftWriter {
-  /** Publishes drafts that were read from the storage. */
-  setStoredDrafts: (drafts: readonly HandDraft[]) => void;
+  /** Publishes the drafts read at launch. The next flush removes the obsolete ones. */
+  setStoredDrafts: (storedDrafts: StoredDrafts) => void;
   setDraft: (draft: HandDraft) => void;
   discardDraft: (gameId: string) => void;
   flushDrafts: () => Promise<ActionResult>;
@@ -25,7 +25,7 @@ export function createDraftWriter(
   storage: KeyValueStorage,
   enqueue: Enqueue,
 ): DraftWriter {
-  const storedDraftsByGameId = new Map<string, HandDraft>();
+  const storedDraftsByGameId = new Map<string, HandDraft | 'obsolete'>();
   let debounceTimer: ReturnType<typeof setTimeout> | undefined;
 
   /** Returns undefined for a draft without changes, which is not worth storing. */
@@ -71,9 +71,10 @@ export function createDraftWriter(
   return {
     flushDrafts,
 
-    setStoredDrafts(drafts) {
+    setStoredDrafts({ drafts, obsoleteGameIds }) {
+      for (const gameId of obsoleteGameIds) storedDraftsByGameId.set(gameId, 'obsolete');
       for (const draft of drafts) storedDraftsByGameId.set(draft.gameId, draft);
-      store.setState({ draftsByGameId: Object.fromEntries(storedDraftsByGameId) });
+      store.setState({ draftsByGameId: Object.fromEntries(drafts.map((draft) => [draft.gameId, draft])) });
     },
 
     setDraft(draft) {

@@ -1,9 +1,9 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { Result } from '../domain/result';
 import type { KeyValueStorage } from '../services/KeyValueStorage';
+import { attempt } from '../storage/attempt';
 import { readGames } from '../storage/gameStorage';
 import type { AppState } from './AppState';
-import { attempt } from './attempt';
 import { SUCCESS } from './commonResults';
 import { upsertGames } from './gamesByGroupId';
 

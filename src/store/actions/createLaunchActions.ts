@@ -1,12 +1,10 @@
 import type { Profile } from '../../domain/profile';
 import { createGroup, createProfile } from '../../domain/profileTransitions';
-import { PROFILE_KEY } from '../../storage/keys';
+import { attempt } from '../../storage/attempt';
 import { readLaunchData, type StoredLaunchData } from '../../storage/readLaunchData';
-import { copyToRecoveryKey } from '../../storage/recoveryStorage';
 import type { ActionContext } from '../ActionContext';
 import type { LaunchActions } from '../AppActions';
-import { attempt } from '../attempt';
-import { commitPendingGroupRemovals, commitProfile } from '../commits';
+import { commitPendingGroupRemovals, commitRecoveredProfile } from '../commits';
 import { CONFLICT } from '../commonResults';
 import { upsertGames } from '../gamesByGroupId';
 
@@ -17,9 +15,9 @@ export function createLaunchActions(context: ActionContext): LaunchActions {
     return createProfile(createGroup(services.createId(), groupName, services.getCurrentTime()));
   }
 
-  function openStoredData({ profile, storedGames, drafts, remainingGameKeys }: StoredLaunchData): void {
+  function openStoredData({ profile, storedGames, storedDrafts, remainingGameKeys }: StoredLaunchData): void {
     gameLoader.setRemainingKeys(remainingGameKeys);
-    draftWriter.setStoredDrafts(drafts);
+    draftWriter.setStoredDrafts(storedDrafts);
     setState({
       launchStatus: 'ready',
       profile,
@@ -27,9 +25,10 @@ export function createLaunchActions(context: ActionContext): LaunchActions {
       gameLoadStatus: remainingGameKeys.length === 0 ? 'complete' : 'loading',
       unreadableGameKeys: storedGames.unreadableKeys,
     });
-    // A failure stays visible in `gameLoadStatus` or `deletedGroupIds`, and is retried from there.
+    // Failures are recorded in `gameLoadStatus`, `deletedGroupIds` and `hasDraftWriteFailed`.
     void gameLoader.loadRemainingGames();
     void enqueue(() => commitPendingGroupRemovals(context));
+    void draftWriter.flushDrafts();
   }
 
   async function launch(defaultGroupName: string): Promise<void> {
@@ -71,15 +70,10 @@ export function createLaunchActions(context: ActionContext): LaunchActions {
     startOver: (defaultGroupName) =>
       enqueue(async () => {
         if (getState().launchStatus !== 'profileUnreadable') return CONFLICT;
-        const copy = await attempt('writeFailed', () =>
-          copyToRecoveryKey(services.storage, PROFILE_KEY, services.createId()),
-        );
-        if (!copy.ok) return copy;
-
-        const result = await commitProfile(context, createFirstProfile(defaultGroupName), {
-          launchStatus: 'ready',
-        });
-        if (result.ok) void gameLoader.loadRemainingGames();
+        const result = await commitRecoveredProfile(context, createFirstProfile(defaultGroupName));
+        if (!result.ok) return result;
+        setState({ launchStatus: 'ready' });
+        void gameLoader.loadRemainingGames();
         return result;
       }),
   };

@@ -1,0 +1,89 @@
+import type { Game } from '../game';
+import type { Group, Player, Profile } from '../profile';
+import { createPlayer, createProfile } from '../profileTransitions';
+import type { Backup } from './backup';
+import { mergeRecords } from './mergeRecords';
+import { settleDuplicateNames, type NameChange } from './settleDuplicateNames';
+
+export const UNKNOWN_PLAYER_NAME = '?';
+
+export interface ProfileMerge {
+  /** The profile after the restore. */
+  profile: Profile;
+  addedGroupCount: number;
+  addedPlayerCount: number;
+  /** The groups and players that the backup has in a later version. */
+  updatedRecordCount: number;
+  nameChanges: NameChange[];
+  /** The untouched first-launch group that gives way to the restored groups. */
+  replacedGroup: Group | null;
+  /** Players of games that outlived an unreadable profile, who are not in the backup. They are added hidden, as "?". */
+  unknownPlayerCount: number;
+}
+
+/** A group without players has no games either, because a player of a game cannot be deleted. */
+function findUntouchedGroup({ groups, players }: Profile, backup: Backup): Group | null {
+  const [group] = groups;
+  if (!group || groups.length > 1 || players.length > 0) return null;
+  const isInBackup = backup.groups.some(({ id }) => id === group.id);
+  return group.createdAt === group.updatedAt && !isInBackup ? group : null;
+}
+
+function createUnknownPlayers(games: readonly Game[], players: readonly Player[]): Player[] {
+  const playerIds = new Set(players.map((player) => player.id));
+  const unknownPlayers: Player[] = [];
+  for (const game of games) {
+    for (const playerId of game.teams.flatMap((team) => team.playerIds)) {
+      if (playerIds.has(playerId)) continue;
+      playerIds.add(playerId);
+      // With the earliest possible `updatedAt`, any backup that has this player replaces the record.
+      const player = createPlayer(playerId, game.groupId, UNKNOWN_PLAYER_NAME, new Date(0));
+      unknownPlayers.push({ ...player, hidden: true });
+    }
+  }
+  return unknownPlayers;
+}
+
+/** `localProfile` is null when it is unreadable. `games` are the merged games of the backup's groups. */
+export function mergeProfile(
+  localProfile: Profile | null,
+  backup: Backup,
+  games: readonly Game[],
+): ProfileMerge {
+  const baseProfile = localProfile ?? createProfile(backup.groups[0]);
+  const replacedGroup = localProfile && findUntouchedGroup(localProfile, backup);
+  const localGroups = localProfile && !replacedGroup ? localProfile.groups : [];
+
+  const groups = mergeRecords(localGroups, backup.groups);
+  const players = mergeRecords(baseProfile.players, backup.players);
+  const unknownPlayers = createUnknownPlayers(games, players.all);
+
+  const settledGroups = settleDuplicateNames(groups.all, localGroups, 'group');
+  const allPlayers = [...players.all, ...unknownPlayers];
+  const playerSettlements = groups.all.map(({ id }) =>
+    settleDuplicateNames(
+      allPlayers.filter((player) => player.groupId === id),
+      baseProfile.players,
+      'player',
+    ),
+  );
+  const settledPlayersById = new Map(
+    playerSettlements.flatMap(({ records }) => records).map((player) => [player.id, player]),
+  );
+
+  const currentGroupId = replacedGroup ? backup.groups[0].id : baseProfile.settings.currentGroupId;
+  return {
+    profile: {
+      ...baseProfile,
+      settings: { ...baseProfile.settings, currentGroupId },
+      groups: settledGroups.records,
+      players: allPlayers.map((player) => settledPlayersById.get(player.id) ?? player),
+    },
+    addedGroupCount: groups.added.length,
+    addedPlayerCount: players.added.length,
+    updatedRecordCount: groups.updated.length + players.updated.length,
+    nameChanges: [settledGroups, ...playerSettlements].flatMap(({ nameChanges }) => nameChanges),
+    replacedGroup,
+    unknownPlayerCount: unknownPlayers.length,
+  };
+}

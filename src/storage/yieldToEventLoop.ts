@@ -1,0 +1,4 @@
+/** Lets input events and frames run before the caller continues. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
