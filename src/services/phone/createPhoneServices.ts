@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import type { Services } from '../Services';
 import { alertDialogService } from './alertDialogService';
-import { createAsyncStorage } from './createAsyncStorage';
+import { createStorage } from './createStorage';
 import { createDeviceService } from './createDeviceService';
 import { createFileService } from './createFileService';
 import { bundledFontService } from './bundledFontService';
@@ -9,7 +9,7 @@ import { bundledFontService } from './bundledFontService';
 /** Creates every service except purchases, whose native module Expo Go lacks. */
 export function createPhoneServices(): Omit<Services, 'purchases'> {
   return {
-    storage: createAsyncStorage(),
+    storage: createStorage(),
     dialogs: alertDialogService,
     files: createFileService(),
     fonts: bundledFontService,

@@ -3,3 +3,5 @@ declare module '*.wasm' {
   const assetId: number;
   export default assetId;
 }
+
+declare module '*.css';
