@@ -8,8 +8,8 @@ async function createServices(): Promise<Services> {
     const { createBrowserServices } = await import('./browser/createBrowserServices');
     return createBrowserServices();
   }
-  const { createExpoGoServices } = await import('./createExpoGoServices');
-  return createExpoGoServices();
+  const { createDevelopmentServices } = await import('./createDevelopmentServices');
+  return createDevelopmentServices();
 }
 
 async function loadRootComponent() {

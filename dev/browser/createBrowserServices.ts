@@ -1,9 +1,8 @@
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import canvasKitAssetId from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 import { Asset } from 'expo-asset';
-import { createPhoneServices } from '../../src/services/phone/createPhoneServices';
 import type { Services } from '../../src/services/Services';
-import { createFakePurchaseService } from '../createFakePurchaseService';
+import { createDevelopmentServices } from '../createDevelopmentServices';
 import { browserDeviceService } from './browserDeviceService';
 import { browserDialogService } from './browserDialogService';
 import { browserFileService } from './browserFileService';
@@ -12,9 +11,9 @@ import { browserFontService } from './browserFontService';
 /** Resolves once Skia is loaded. */
 export async function createBrowserServices(): Promise<Services> {
   await LoadSkiaWeb({ locateFile: () => Asset.fromModule(canvasKitAssetId).uri });
+  const queryParameters = Object.fromEntries(new URLSearchParams(location.search));
   return {
-    ...createPhoneServices(),
-    purchases: createFakePurchaseService('purchased'),
+    ...(await createDevelopmentServices(queryParameters)),
     device: browserDeviceService,
     dialogs: browserDialogService,
     files: browserFileService,

@@ -3,5 +3,3 @@ declare module '*.wasm' {
   const assetId: number;
   export default assetId;
 }
-
-declare module '*.css';
