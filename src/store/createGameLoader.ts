@@ -11,7 +11,8 @@ type LoadResult = Result<void, { code: 'readFailed' }>;
 
 /** Reads the games that the launch skipped. It runs outside the queue, so a hand can be saved meanwhile. */
 export interface GameLoader {
-  setRemainingKeys: (keys: readonly string[]) => void;
+  /** While `keys` is null, the stored games are unknown and every load fails. */
+  setRemainingKeys: (keys: readonly string[] | null) => void;
   /** Starts the load, joins the running one or retries a failed one. */
   loadRemainingGames: () => Promise<LoadResult>;
 }

@@ -33,6 +33,7 @@ export function createLaunchActions(context: ActionContext): LaunchActions {
 
   async function launch(defaultGroupName: string): Promise<void> {
     if (getState().launchStatus === 'ready') return;
+    gameLoader.setRemainingKeys(null);
     setState({
       launchStatus: 'loading',
       gameLoadStatus: 'loading',
