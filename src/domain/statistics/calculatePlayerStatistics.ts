@@ -9,6 +9,7 @@ const RECENT_RESULT_COUNT = 5;
 export interface GameResult {
   game: Game;
   teamIndex: TeamIndex;
+  partnerId: string;
   isWin: boolean;
 }
 
@@ -32,7 +33,10 @@ function getGameResults(playerId: string, games: readonly Game[]): GameResult[] 
   for (const game of games) {
     if (game.status !== 'finished') continue;
     const teamIndex = TEAM_INDEXES.find((index) => game.teams[index].playerIds.includes(playerId));
-    if (teamIndex !== undefined) results.push({ game, teamIndex, isWin: game.winnerTeamIndex === teamIndex });
+    if (teamIndex === undefined) continue;
+    const [firstId, secondId] = game.teams[teamIndex].playerIds;
+    const partnerId = firstId === playerId ? secondId : firstId;
+    results.push({ game, teamIndex, partnerId, isWin: game.winnerTeamIndex === teamIndex });
   }
   return results;
 }
@@ -73,9 +77,7 @@ export function calculatePlayerStatistics(playerId: string, games: readonly Game
     ),
     longestWinStreak: findLongestWinStreak(results),
     recentResults: results.slice(0, RECENT_RESULT_COUNT),
-    partnerRecords: calculatePairRecords(results, ({ game, teamIndex }) =>
-      game.teams[teamIndex].playerIds.filter((id) => id !== playerId),
-    ),
+    partnerRecords: calculatePairRecords(results, ({ partnerId }) => [partnerId]),
     opponentRecords: calculatePairRecords(
       results,
       ({ game, teamIndex }) => game.teams[getOtherTeamIndex(teamIndex)].playerIds,

@@ -1,0 +1,94 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { StyleSheet, View } from 'react-native';
+import type { Group } from '../../domain/profile';
+import { getGroupPlayers } from '../../domain/profileTransitions';
+import { useI18n } from '../../i18n/I18nContext';
+import { selectGroupGames, selectProfile } from '../../store/selectors';
+import { useAppState } from '../../store/StoreContext';
+import { AppText } from '../../ui/AppText';
+import { IconButton } from '../../ui/IconButton';
+import { useColors } from '../../ui/theme/ThemeContext';
+import { Touchable } from '../../ui/Touchable';
+
+interface GroupRowProps {
+  group: Group;
+  isCurrent: boolean;
+  onSelect: () => void;
+  onRename: () => void;
+  /** Omitted for the last group, which cannot be deleted. */
+  onDelete?: () => void;
+}
+
+export function GroupRow({ group: { id, name }, isCurrent, onSelect, onRename, onDelete }: GroupRowProps) {
+  const { t } = useI18n();
+  const colors = useColors();
+  const playerCount = useAppState(
+    (state) => getGroupPlayers(selectProfile(state), id).filter((player) => !player.hidden).length,
+  );
+  const hasActiveGame = useAppState((state) =>
+    selectGroupGames(state, id).some((game) => game.status === 'active'),
+  );
+  const playerCountText = t('players.playerCount', { count: playerCount });
+  const statusText = hasActiveGame ? t('groups.gameInProgress') : null;
+  const SelectionIcon = isCurrent ? CircleCheck : Circle;
+
+  return (
+    <View style={styles.row}>
+      <Touchable
+        role="radio"
+        label={[name, playerCountText, statusText].filter(Boolean).join(', ')}
+        aria-checked={isCurrent}
+        onPress={onSelect}
+        style={styles.option}
+      >
+        <SelectionIcon size={24} color={isCurrent ? colors.primary : colors.textMuted} />
+        <View style={styles.texts}>
+          <AppText variant={isCurrent ? 'heading' : 'body'}>{name}</AppText>
+          <View style={styles.details}>
+            <AppText variant="caption" color="textMuted">
+              {playerCountText}
+            </AppText>
+            {statusText !== null && (
+              <AppText variant="caption" color="primary">
+                {statusText}
+              </AppText>
+            )}
+          </View>
+        </View>
+      </Touchable>
+      <IconButton
+        label={t('groups.renameGroup', { name })}
+        icon={Pencil}
+        size={20}
+        color="textMuted"
+        onPress={onRename}
+      />
+      {onDelete && (
+        <IconButton
+          label={t('groups.deleteGroup', { name })}
+          icon={Trash}
+          size={20}
+          color="danger"
+          onPress={onDelete}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: 4 },
+  option: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingLeft: 16,
+    paddingVertical: 12,
+  },
+  texts: { flex: 1, gap: 2 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+});

@@ -1,0 +1,31 @@
+import type { ScreenProps } from '../../navigation/routes';
+import { selectIsPro, selectProfile } from '../../store/selectors';
+import { useAppState } from '../../store/StoreContext';
+import { BackButton } from '../../ui/BackButton';
+import { BrandHeader } from '../../ui/BrandHeader';
+import { Screen } from '../../ui/Screen';
+import { AllGamesGate } from '../common/AllGamesGate';
+import { LockedPlayerStatistics } from './LockedPlayerStatistics';
+import { PlayerHero } from './PlayerHero';
+import { PlayerStatisticsView } from './PlayerStatisticsView';
+
+export function PlayerDetailsScreen({ route }: ScreenProps<'PlayerDetails'>) {
+  const { playerId } = route.params;
+  const player = useAppState((state) => selectProfile(state).players.find(({ id }) => id === playerId));
+  const isPro = useAppState(selectIsPro);
+  const header = <BrandHeader left={<BackButton />} />;
+
+  // A deleted player's screen stays mounted during the closing transition.
+  if (!player) return <Screen header={header} />;
+  return (
+    <Screen header={header} hero={<PlayerHero player={player} />}>
+      {isPro ? (
+        <AllGamesGate>
+          <PlayerStatisticsView playerId={playerId} />
+        </AllGamesGate>
+      ) : (
+        <LockedPlayerStatistics />
+      )}
+    </Screen>
+  );
+}
