@@ -1,1 +1,40 @@
-export const settingsTexts = {} as const;
+export const settingsTexts = {
+  settings: {
+    appearance: 'Appearance',
+    themes: { system: 'System', light: 'Light', dark: 'Dark' },
+    language: 'Language',
+    automaticLanguage: 'Automatic',
+    automaticLanguageHint: 'Follows your phone: {{language}}',
+    proBadge: 'Pro',
+    privacy: 'No account, no ads, no tracking. Your games stay on this phone.',
+  },
+  pro: {
+    title: 'Canasta Pro',
+    summary: 'Groups, house rules and stats',
+    tagline: 'Pay once. Keep it for good.',
+    unlocked: 'Unlocked. Thank you!',
+    benefits: {
+      groups: { title: 'Unlimited groups', description: 'Family, club and holiday, each on its own' },
+      houseRules: { title: 'House rules', description: 'Your target and every bonus' },
+      modernAmerican: { title: 'Modern American', description: 'Special canastas, threes and hands' },
+      statistics: { title: 'Leaderboard and stats', description: 'Wins, canastas and best hands' },
+      shareCards: { title: 'Clean share cards', description: 'No watermark' },
+    },
+    buy: 'Buy Pro',
+    buyForPrice: 'Buy Pro · {{price}}',
+    restore: 'Restore purchase',
+    loadingPrice: 'Loading price…',
+    buying: 'Waiting for the store…',
+    awaitingApproval: 'Waiting for approval',
+    outcomes: {
+      unlocked: 'Canasta Pro is unlocked',
+      pending: 'Your purchase needs approval. Pro unlocks by itself as soon as the store confirms it.',
+      cancelled: 'Purchase cancelled. You can buy Pro any time.',
+      refused: 'The store refused the purchase. {{message}}',
+      unavailable: 'Store unavailable. Check your connection and try again.',
+      nothingToRestore: 'No purchase to restore. Check that you are using the account that bought Pro.',
+      notStored:
+        "You own Pro, but it couldn't be saved on this phone. Try again: you won't be charged twice.",
+    },
+  },
+} as const;

@@ -1,0 +1,85 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
+import { useI18n } from '../../i18n/I18nContext';
+import type { ScreenProps } from '../../navigation/routes';
+import { useServices } from '../../services/ServicesContext';
+import { selectIsPro } from '../../store/selectors';
+import { useAppState } from '../../store/StoreContext';
+import { AppText } from '../../ui/AppText';
+import { CloseButton } from '../../ui/BackButton';
+import { BrandHeader } from '../../ui/BrandHeader';
+import { Button } from '../../ui/Button';
+import { CardFan } from '../../ui/cards/CardFan';
+import { HeroPanel } from '../../ui/HeroPanel';
+import { Screen } from '../../ui/Screen';
+import { ScreenFooter } from '../../ui/ScreenFrame';
+import { MAX_CONTROL_FONT_SCALE } from '../../ui/theme/typography';
+import { useAppNavigation } from '../common/useAppNavigation';
+import { BenefitList } from './BenefitList';
+import { PurchaseControls } from './PurchaseControls';
+
+/** The fan shrinks on a short screen, which leaves room for the benefits. */
+const FAN_WIDTH_PER_WINDOW_HEIGHT = 0.27;
+
+function ProHero({ isUnlocked }: { isUnlocked: boolean }) {
+  const { t } = useI18n();
+  const { height } = useWindowDimensions();
+  return (
+    <HeroPanel>
+      <CardFan width={height * FAN_WIDTH_PER_WINDOW_HEIGHT} />
+      <View>
+        <AppText role="heading" variant="largeTitle" align="center">
+          {t('pro.title')}
+        </AppText>
+        <AppText color={isUnlocked ? 'teamB' : 'textMuted'} align="center">
+          {isUnlocked ? t('pro.unlocked') : t('pro.tagline')}
+        </AppText>
+      </View>
+    </HeroPanel>
+  );
+}
+
+export function ProScreen({ route }: ScreenProps<'Pro'>) {
+  const { t } = useI18n();
+  const { device } = useServices();
+  const navigation = useAppNavigation();
+  const isUnlocked = useAppState(selectIsPro);
+  const [wasUnlockedOnOpen] = useState(isUnlocked);
+  // With large text, a fixed footer would cover a small screen.
+  const isFooterFixed = useWindowDimensions().fontScale <= MAX_CONTROL_FONT_SCALE;
+
+  function leaveScreen() {
+    const destination = route.params?.destination;
+    // `popTo` replaces this screen when the destination is not in the stack.
+    if (destination) navigation.popTo(destination);
+    else navigation.goBack();
+  }
+
+  const completeUnlock = useEffectEvent(() => {
+    device.playHaptic('success');
+    AccessibilityInfo.announceForAccessibility(t('pro.outcomes.unlocked'));
+    if (navigation.isFocused()) leaveScreen();
+  });
+
+  // Observing the state covers a purchase, a restore and an approval that arrives later.
+  useEffect(() => {
+    if (isUnlocked && !wasUnlockedOnOpen) completeUnlock();
+  }, [isUnlocked, wasUnlockedOnOpen]);
+
+  const controls = isUnlocked ? (
+    <Button label={t('common.done')} onPress={leaveScreen} />
+  ) : (
+    <PurchaseControls />
+  );
+
+  return (
+    <Screen
+      header={<BrandHeader left={<CloseButton />} />}
+      hero={<ProHero isUnlocked={isUnlocked} />}
+      footer={isFooterFixed && <ScreenFooter>{controls}</ScreenFooter>}
+    >
+      <BenefitList isUnlocked={isUnlocked} />
+      {!isFooterFixed && controls}
+    </Screen>
+  );
+}
