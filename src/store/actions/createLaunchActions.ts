@@ -1,7 +1,7 @@
 import type { Profile } from '../../domain/profile';
 import { createGroup, createProfile } from '../../domain/profileTransitions';
 import { attempt } from '../../storage/attempt';
-import { readLaunchData, type StoredLaunchData } from '../../storage/readLaunchData';
+import { readLaunchData, type LaunchData, type StoredLaunchData } from '../../storage/readLaunchData';
 import type { ActionContext } from '../ActionContext';
 import type { LaunchActions } from '../AppActions';
 import { commitPendingGroupRemovals, commitRecoveredProfile } from '../commits';
@@ -31,6 +31,29 @@ export function createLaunchActions(context: ActionContext): LaunchActions {
     void draftWriter.flushDrafts();
   }
 
+  function openLaunchData(launchData: LaunchData, defaultGroupName: string): void {
+    switch (launchData.status) {
+      case 'stored':
+        openStoredData(launchData);
+        break;
+      case 'empty':
+        // The first change writes this profile, so a full disk cannot block the first launch.
+        setState({
+          launchStatus: 'ready',
+          profile: createFirstProfile(defaultGroupName),
+          gameLoadStatus: 'complete',
+        });
+        break;
+      case 'profileUnreadable':
+        gameLoader.setRemainingKeys(launchData.remainingGameKeys);
+        setState({ launchStatus: 'profileUnreadable' });
+        break;
+      case 'newerFormat':
+        setState({ launchStatus: 'newerFormat' });
+        break;
+    }
+  }
+
   async function launch(defaultGroupName: string): Promise<void> {
     if (getState().launchStatus === 'ready') return;
     gameLoader.setRemainingKeys(null);
@@ -42,25 +65,8 @@ export function createLaunchActions(context: ActionContext): LaunchActions {
     });
 
     const result = await attempt('readFailed', () => readLaunchData(services.storage));
-    if (!result.ok) return setState({ launchStatus: 'readFailed' });
-
-    const launchData = result.value;
-    switch (launchData.status) {
-      case 'stored':
-        return openStoredData(launchData);
-      case 'empty':
-        // The first change writes this profile, so a full disk cannot block the first launch.
-        return setState({
-          launchStatus: 'ready',
-          profile: createFirstProfile(defaultGroupName),
-          gameLoadStatus: 'complete',
-        });
-      case 'profileUnreadable':
-        gameLoader.setRemainingKeys(launchData.remainingGameKeys);
-        return setState({ launchStatus: 'profileUnreadable' });
-      case 'newerFormat':
-        return setState({ launchStatus: 'newerFormat' });
-    }
+    if (result.ok) openLaunchData(result.value, defaultGroupName);
+    else setState({ launchStatus: 'readFailed' });
   }
 
   return {
