@@ -21,7 +21,10 @@ export function GroupList() {
   const sortedGroups = [...groups].sort((first, second) => compareNames(first.name, second.name));
 
   const selection = useAsyncAction(async (groupId: string) => {
-    if (groupId === settings.currentGroupId) return closeScreen();
+    if (groupId === settings.currentGroupId) {
+      closeScreen();
+      return;
+    }
     const result = await switchGroup(groupId);
     if (result.ok) closeScreen();
     else reportFailure(result);

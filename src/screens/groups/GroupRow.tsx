@@ -2,16 +2,19 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Group } from '../../domain/profile';
-import { getGroupPlayers } from '../../domain/profileTransitions';
 import { useI18n } from '../../i18n/I18nContext';
-import { selectGroupGames, selectProfile } from '../../store/selectors';
+import { selectGroupGames } from '../../store/selectors';
 import { useAppState } from '../../store/StoreContext';
 import { AppText } from '../../ui/AppText';
 import { IconButton } from '../../ui/IconButton';
 import { useColors } from '../../ui/theme/ThemeContext';
 import { Touchable } from '../../ui/Touchable';
+import { selectVisiblePlayerCount } from '../common/selectVisiblePlayerCount';
+
+/** At a font scale of 1. The buttons move under the name when less width remains beside them. */
+const MIN_OPTION_WIDTH = 160;
 
 interface GroupRowProps {
   group: Group;
@@ -25,9 +28,8 @@ interface GroupRowProps {
 export function GroupRow({ group: { id, name }, isCurrent, onSelect, onRename, onDelete }: GroupRowProps) {
   const { t } = useI18n();
   const colors = useColors();
-  const playerCount = useAppState(
-    (state) => getGroupPlayers(selectProfile(state), id).filter((player) => !player.hidden).length,
-  );
+  const { fontScale } = useWindowDimensions();
+  const playerCount = useAppState((state) => selectVisiblePlayerCount(state, id));
   const hasActiveGame = useAppState((state) =>
     selectGroupGames(state, id).some((game) => game.status === 'active'),
   );
@@ -42,7 +44,7 @@ export function GroupRow({ group: { id, name }, isCurrent, onSelect, onRename, o
         label={[name, playerCountText, statusText].filter(Boolean).join(', ')}
         aria-checked={isCurrent}
         onPress={onSelect}
-        style={styles.option}
+        style={[styles.option, { flexBasis: MIN_OPTION_WIDTH * fontScale }]}
       >
         <SelectionIcon size={24} color={isCurrent ? colors.primary : colors.textMuted} />
         <View style={styles.texts}>
@@ -59,36 +61,46 @@ export function GroupRow({ group: { id, name }, isCurrent, onSelect, onRename, o
           </View>
         </View>
       </Touchable>
-      <IconButton
-        label={t('groups.renameGroup', { name })}
-        icon={Pencil}
-        size={20}
-        color="textMuted"
-        onPress={onRename}
-      />
-      {onDelete && (
+      <View style={styles.buttons}>
         <IconButton
-          label={t('groups.deleteGroup', { name })}
-          icon={Trash}
+          label={t('groups.renameGroup', { name })}
+          icon={Pencil}
           size={20}
-          color="danger"
-          onPress={onDelete}
+          color="textMuted"
+          onPress={onRename}
         />
-      )}
+        {onDelete && (
+          <IconButton
+            label={t('groups.deleteGroup', { name })}
+            icon={Trash}
+            size={20}
+            color="danger"
+            onPress={onDelete}
+          />
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: 4 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    paddingRight: 4,
+  },
   option: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
     paddingLeft: 16,
     paddingVertical: 12,
   },
+  buttons: { flexDirection: 'row' },
   texts: { flex: 1, gap: 2 },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
 });

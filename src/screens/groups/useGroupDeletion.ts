@@ -1,16 +1,14 @@
 import type { Group } from '../../domain/profile';
 import { useI18n } from '../../i18n/I18nContext';
-import { filterGroupGameKeys } from '../../storage/keys';
 import type { AppState } from '../../store/AppState';
 import { selectGroupGames } from '../../store/selectors';
 import { useAppStore } from '../../store/StoreContext';
 import { useAsyncAction } from '../common/useAsyncAction';
 import { useDialogs } from '../common/useDialogs';
 
-/** Omits abandoned games, which no screen shows, and includes unreadable ones, which are deleted too. */
+/** Omits abandoned games, which no screen shows. */
 function selectGameCount(state: AppState, groupId: string): number {
-  const games = selectGroupGames(state, groupId).filter((game) => game.status !== 'abandoned');
-  return games.length + filterGroupGameKeys(state.unreadableGameKeys, groupId).length;
+  return selectGroupGames(state, groupId).filter((game) => game.status !== 'abandoned').length;
 }
 
 /** Returns a function that deletes a group after a confirmation. Requires every game to be loaded. */

@@ -8,6 +8,7 @@ import { ListCard } from '../../ui/Card';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { ScoreText } from '../../ui/ScoreText';
 import { Section } from '../../ui/Section';
+import { useHasRoomForAvatar } from '../../ui/useHasRoomForAvatar';
 import { usePlayerNames } from '../common/usePlayerNames';
 
 const WIN_RATE_WIDTH = 72;
@@ -15,12 +16,13 @@ const WIN_RATE_WIDTH = 72;
 function PairRecordRow({ record }: { record: PairRecord }) {
   const { t, formatPercent } = useI18n();
   const name = usePlayerNames().getPlayerName(record.otherPlayerId);
+  const hasAvatar = useHasRoomForAvatar();
   const winRate = getWinRate(record) ?? 0;
   const recordText = t('statistics.winsOfGames', { winCount: record.winCount, count: record.gameCount });
 
   return (
     <View accessible aria-label={[name, recordText].join(', ')} style={styles.row}>
-      <Avatar name={name} />
+      {hasAvatar && <Avatar name={name} />}
       <View style={styles.texts}>
         <AppText variant="bodyStrong">{name}</AppText>
         <AppText variant="caption" color="textMuted" style={styles.record}>

@@ -21,10 +21,9 @@ export function PlayerStatisticsView({ playerId }: { playerId: string }) {
 
   return (
     <>
+      {totals.gameCount === 0 && <Notice tone="info" message={t('statistics.emptyPlayerMessage')} />}
       <StatisticGrid statistics={listStatistics(totals, longestWinStreak, i18n)} />
-      {totals.gameCount === 0 ? (
-        <Notice tone="info" message={t('statistics.emptyPlayerMessage')} />
-      ) : (
+      {totals.gameCount > 0 && (
         <>
           <RecentResultSection results={recentResults} />
           <PairRecordSection title={t('statistics.partners')} records={partnerRecords} />

@@ -39,15 +39,19 @@ export function usePlayerDeletion({ id, groupId, name, hidden }: Player): () => 
     if (!isConfirmed) return;
 
     const result = await store.actions.deletePlayer(id);
-    if (result.ok) return closeScreen();
+    if (result.ok) closeScreen();
     // The store also refuses when the group has an unreadable game, which may include the player.
-    return result.error.code === 'playerHasGames' ? offerHiding() : reportFailure(result);
+    else if (result.error.code === 'playerHasGames') await offerHiding();
+    else reportFailure(result);
   }
 
   return useAsyncAction(async () => {
     const load = await store.actions.waitUntilGamesLoaded();
-    if (!load.ok) return reportFailure(load);
+    if (!load.ok) {
+      reportFailure(load);
+      return;
+    }
     const hasGames = selectGroupGames(store.getState(), groupId).some((game) => hasPlayer(game, id));
-    return hasGames ? offerHiding() : confirmDeletion();
+    await (hasGames ? offerHiding() : confirmDeletion());
   }).run;
 }

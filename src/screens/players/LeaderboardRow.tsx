@@ -13,13 +13,12 @@ import { IconBadge } from '../../ui/IconBadge';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { ScoreText } from '../../ui/ScoreText';
 import { Touchable } from '../../ui/Touchable';
-import { useContentWidth } from '../../ui/useContentWidth';
+import { useHasRoomForAvatar } from '../../ui/useHasRoomForAvatar';
 import { useAppNavigation } from '../common/useAppNavigation';
 
 /** Widths at a font scale of 1. The wins move under the name when both do not fit in one line. */
 const MIN_NAME_WIDTH = 120;
-const MIN_WINS_WIDTH = 72;
-const MIN_ROW_WIDTH_FOR_AVATAR = 320;
+const MIN_WINS_WIDTH = 76;
 
 function describeHands(totals: PlayerTotals, variant: Variant, t: TFunction): string {
   if (totals.gameCount === 0) return t('statistics.noGames');
@@ -51,8 +50,9 @@ export function LeaderboardRow({ entry, variant }: { entry: LeaderboardEntry; va
   const { t, formatNumber } = useI18n();
   const navigation = useAppNavigation();
   const { fontScale } = useWindowDimensions();
-  const hasAvatar = useContentWidth() >= MIN_ROW_WIDTH_FOR_AVATAR * fontScale;
+  const hasAvatar = useHasRoomForAvatar();
   const { player, rank, totals } = entry;
+  const winRate = getWinRate(totals);
   const handsText = describeHands(totals, variant, t);
   const labelParts =
     rank === null
@@ -83,7 +83,7 @@ export function LeaderboardRow({ entry, variant }: { entry: LeaderboardEntry; va
           <AppText variant="caption" color="textMuted" style={styles.hands}>
             {handsText}
           </AppText>
-          <ProgressBar fraction={getWinRate(totals) ?? 0} />
+          {winRate !== null && <ProgressBar fraction={winRate} />}
         </View>
         <View style={[styles.winsColumn, { minWidth: MIN_WINS_WIDTH * fontScale }]}>
           <WinSummary record={totals} />

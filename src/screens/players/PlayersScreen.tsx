@@ -1,16 +1,18 @@
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { SEAT_COUNT } from '../../domain/dealer';
 import { useI18n } from '../../i18n/I18nContext';
 import type { ScreenProps } from '../../navigation/routes';
-import { SEAT_COUNT } from '../../domain/dealer';
 import type { AppState } from '../../store/AppState';
-import { selectActiveGame, selectCurrentPlayers, selectIsPro } from '../../store/selectors';
+import { selectActiveGame, selectCurrentGroup, selectIsPro } from '../../store/selectors';
 import { useAppState } from '../../store/StoreContext';
 import { Screen } from '../../ui/Screen';
 import { SegmentedControl, type Segment } from '../../ui/SegmentedControl';
 import { TabHeader } from '../../ui/TabHeader';
 import { AllGamesGate } from '../common/AllGamesGate';
 import { GroupButton } from '../common/GroupButton';
+import { selectVisiblePlayerCount } from '../common/selectVisiblePlayerCount';
+import { UnreadableGamesNotice } from '../common/UnreadableGamesNotice';
 import { useAppNavigation } from '../common/useAppNavigation';
 import { AddPlayerField } from './AddPlayerField';
 import { Leaderboard } from './Leaderboard';
@@ -22,8 +24,8 @@ import { useAddPlayerForm } from './useAddPlayerForm';
 type PlayersView = 'list' | 'leaderboard';
 
 function selectIsReadyForGame(state: AppState): boolean {
-  const visiblePlayers = selectCurrentPlayers(state).filter((player) => !player.hidden);
-  return visiblePlayers.length >= SEAT_COUNT && selectActiveGame(state) === undefined;
+  const playerCount = selectVisiblePlayerCount(state, selectCurrentGroup(state).id);
+  return playerCount >= SEAT_COUNT && selectActiveGame(state) === undefined;
 }
 
 export function PlayersScreen({ route }: ScreenProps<'PlayerList'>) {
@@ -77,6 +79,7 @@ export function PlayersScreen({ route }: ScreenProps<'PlayerList'>) {
       {view === 'leaderboard' && !isPro && <LockedLeaderboard />}
       {view === 'leaderboard' && isPro && (
         <AllGamesGate>
+          <UnreadableGamesNotice />
           <Leaderboard />
         </AllGamesGate>
       )}

@@ -56,7 +56,7 @@ export const playerTexts = {
     canastas: 'Canastas',
     bestHand: 'Best hand',
     bestHandInVariant: 'Best hand, {{variant}}',
-    longestStreak: 'Most wins in a row',
+    longestStreak: 'Best streak',
     labeledValue: '{{label}}: {{value}}',
     noValue: 'none yet',
     lockedValue: 'shown with Pro',
