@@ -47,3 +47,8 @@ export function findHand(game: Game, handId: string): Hand | undefined {
 export function hasPlayer(game: Game, playerId: string): boolean {
   return game.teams.some((team) => team.playerIds.includes(playerId));
 }
+
+/** Returns the timestamp that History lists `game` under. */
+export function getGameDate(game: Game): string {
+  return game.finishedAt ?? game.startedAt;
+}

@@ -25,3 +25,7 @@ export function getLeadingTeamIndex(totals: Pair<number>): TeamIndex | null {
   if (totals[0] === totals[1]) return null;
   return totals[0] > totals[1] ? 0 : 1;
 }
+
+export function hasStartingTotals(startingTotals: Pair<number>): boolean {
+  return startingTotals.some((total) => total !== 0);
+}

@@ -1,7 +1,9 @@
 import type { CardCounts, CardPointsField } from './cardCounts';
+import type { ClassicTeamHand } from './classic/classicTeamHand';
+import type { ModernAmericanTeamHand } from './modernAmerican/modernAmericanTeamHand';
 import { findHand, type Game } from './game';
 import { isDeepEqual } from './isDeepEqual';
-import { mapPair, type Pair } from './pair';
+import { mapPair, replacePairItem, type Pair, type TeamIndex } from './pair';
 import { createEmptyTeamHand, type TeamHand } from './teamHand';
 
 /** A hand that is being entered or edited. Its values may be invalid. */
@@ -15,6 +17,8 @@ export interface HandDraft {
   /** The Card Counter's counts, per team and field. */
   cardCounts: Pair<Partial<Record<CardPointsField, CardCounts>>>;
 }
+
+export type TeamHandChanges = Partial<ClassicTeamHand & ModernAmericanTeamHand>;
 
 function getInitialEntries(game: Game, handId: string): Pair<TeamHand> {
   const emptyTeamHand = createEmptyTeamHand(game.rulesSnapshot);
@@ -34,4 +38,25 @@ export function createHandDraft(game: Game, handId: string): HandDraft {
 
 export function hasDraftChanges(draft: HandDraft, game: Game): boolean {
   return !isDeepEqual(draft, createHandDraft(game, draft.handId));
+}
+
+export function changeDraftEntry(
+  draft: HandDraft,
+  teamIndex: TeamIndex,
+  changes: TeamHandChanges,
+): HandDraft {
+  return {
+    ...draft,
+    entries: replacePairItem(draft.entries, teamIndex, { ...draft.entries[teamIndex], ...changes }),
+  };
+}
+
+export function setDraftCardCounts(
+  draft: HandDraft,
+  teamIndex: TeamIndex,
+  field: CardPointsField,
+  counts: CardCounts,
+): HandDraft {
+  const teamCounts = { ...draft.cardCounts[teamIndex], [field]: counts };
+  return { ...draft, cardCounts: replacePairItem(draft.cardCounts, teamIndex, teamCounts) };
 }

@@ -1,3 +1,4 @@
+import type { CardPointsField } from './cardCounts';
 import {
   countClassicCanastas,
   EMPTY_CLASSIC_TEAM_HAND,
@@ -17,6 +18,15 @@ import type { WentOut } from './sharedTeamHand';
 export type TeamHand = ClassicTeamHand | ModernAmericanTeamHand;
 
 export type TeamHandField = keyof ClassicTeamHand | keyof ModernAmericanTeamHand;
+
+export type NumericField =
+  | CardPointsField
+  | 'adjustmentPoints'
+  | 'naturalCanastas'
+  | 'mixedCanastas'
+  | 'wildCanastas'
+  | 'redThrees'
+  | 'blackThrees';
 
 export function createEmptyTeamHand(rules: RuleSet): TeamHand {
   return { ...(rules.variant === 'classic' ? EMPTY_CLASSIC_TEAM_HAND : EMPTY_MODERN_AMERICAN_TEAM_HAND) };
@@ -48,4 +58,12 @@ export function countCanastas(teamHand: TeamHand): number {
 
 export function setWentOut(teamHand: TeamHand, wentOut: WentOut): TeamHand {
   return isClassicTeamHand(teamHand) ? setClassicWentOut(teamHand, wentOut) : { ...teamHand, wentOut };
+}
+
+/** Returns 0 for a `field` that the variant of `teamHand` does not have. */
+export function getNumericField(
+  teamHand: Partial<Record<NumericField, number>>,
+  field: NumericField,
+): number {
+  return teamHand[field] ?? 0;
 }

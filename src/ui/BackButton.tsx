@@ -1,24 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import { useI18n } from '../i18n/I18nContext';
 import { IconButton } from './IconButton';
+import { useGoBack } from './useGoBack';
 
 /** Leaves the screen, unless `onPress` replaces that. */
 export function BackButton({ onPress }: { onPress?: () => void }) {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const { t } = useI18n();
-  return (
-    <IconButton
-      label={t('common.back')}
-      icon={ChevronLeft}
-      onPress={onPress ?? (() => navigation.goBack())}
-    />
-  );
+  return <IconButton label={t('common.back')} icon={ChevronLeft} onPress={onPress ?? goBack} />;
 }
 
 export function CloseButton() {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const { t } = useI18n();
-  return <IconButton label={t('common.close')} icon={X} onPress={() => navigation.goBack()} />;
+  return <IconButton label={t('common.close')} icon={X} onPress={goBack} />;
 }

@@ -14,6 +14,8 @@ interface ScoreTextProps {
   /** The font shrinks to fit this width, so a score is never cut or wrapped. */
   maxWidth?: number;
   color?: ColorName;
+  /** Whether `size` follows the system text size. */
+  isScalable?: boolean;
 }
 
 export function ScoreText({
@@ -21,8 +23,10 @@ export function ScoreText({
   size = TYPOGRAPHY.score.fontSize,
   maxWidth = Infinity,
   color,
+  isScalable = true,
 }: ScoreTextProps) {
-  const scaledSize = size * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const { fontScale } = useWindowDimensions();
+  const scaledSize = isScalable ? size * Math.min(fontScale, MAX_FONT_SCALE) : size;
   const fontSize = fitFontSize(children, scaledSize, maxWidth);
   const lineHeight = Math.ceil(Math.max(size, fontSize) * LINE_HEIGHT_RATIO);
   return (

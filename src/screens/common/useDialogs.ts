@@ -13,6 +13,8 @@ interface DestructiveConfirmation {
 interface Dialogs {
   showMessage: (title: string, message?: string) => Promise<void>;
   confirmDestructiveAction: (confirmation: DestructiveConfirmation) => Promise<boolean>;
+  /** Asks before unsaved input is discarded. */
+  confirmDiscard: (title: string) => Promise<boolean>;
   /** Shows the error of a failed `result`. A form shows its errors inline instead. */
   reportFailure: (result: ActionResult<unknown>) => void;
 }
@@ -25,10 +27,24 @@ export function useDialogs(): Dialogs {
     return dialogs.showMessage({ title, message, dismissLabel: t('common.ok') });
   }
 
+  function confirmDestructiveAction(confirmation: DestructiveConfirmation) {
+    return dialogs.requestConfirmation({
+      cancelLabel: t('common.cancel'),
+      ...confirmation,
+      isDestructive: true,
+    });
+  }
+
   return {
     showMessage,
-    confirmDestructiveAction: (confirmation) =>
-      dialogs.requestConfirmation({ cancelLabel: t('common.cancel'), ...confirmation, isDestructive: true }),
+    confirmDestructiveAction,
+    confirmDiscard: (title) =>
+      confirmDestructiveAction({
+        title,
+        message: t('common.discardMessage'),
+        confirmLabel: t('common.discard'),
+        cancelLabel: t('common.keepEditing'),
+      }),
     reportFailure: (result) => {
       if (!result.ok) void showMessage(describeActionError(result.error, t));
     },

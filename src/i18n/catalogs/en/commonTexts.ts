@@ -13,6 +13,9 @@ export const commonTexts = {
     retry: 'Retry',
     save: 'Save',
     share: 'Share',
+    discardMessage: 'What you entered will be lost.',
+    discard: 'Discard',
+    keepEditing: 'Keep editing',
     defaultGroupName: 'My table',
     switchGroup: 'Switch group, {{name}}',
     partners: '{{first}} & {{second}}',
@@ -31,7 +34,7 @@ export const commonTexts = {
   keypad: {
     backspace: 'Delete last digit',
     plus: 'Plus',
-    changeSign: 'Change sign',
+    sign: 'Change sign',
     next: 'Next',
     hide: 'Hide keypad',
   },

@@ -1,0 +1,63 @@
+import Check from 'lucide-react-native/icons/check';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useI18n } from '../../i18n/I18nContext';
+import { useServices } from '../../services/ServicesContext';
+import { useActions, useAppState } from '../../store/StoreContext';
+import { Button } from '../../ui/Button';
+import { Keypad } from '../../ui/keypad/Keypad';
+import { Notice } from '../../ui/Notice';
+import { ScreenFooter } from '../../ui/ScreenFrame';
+import { CONTENT_COLUMN } from '../../ui/theme/metrics';
+import { describeActionError } from '../common/describeActionError';
+import { useAsyncAction } from '../common/useAsyncAction';
+import { useHandForm, useHandFormState } from './HandFormContext';
+
+/** The Save button, or the keypad that contains it, with the error of a failed write. */
+export function SaveArea({ onSaved }: { onSaved: () => void }) {
+  const { t } = useI18n();
+  const { device } = useServices();
+  const { saveHand } = useActions();
+  const form = useHandForm();
+  const isKeypadVisible = useHandFormState((state) => state.focus !== null);
+  const hasDraftWriteFailed = useAppState((state) => state.hasDraftWriteFailed);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  const save = useAsyncAction(async () => {
+    setErrorMessage(null);
+    const result = await saveHand(form.store.getState().draft);
+    if (result.ok) return onSaved();
+    device.playHaptic('error');
+    if (result.error.code === 'invalidHand') form.showIssues(result.error.issues);
+    else setErrorMessage(describeActionError(result.error, t));
+  });
+
+  const message = errorMessage ?? (hasDraftWriteFailed ? t('handEntry.draftNotStored') : null);
+  return (
+    <>
+      {message !== null && (
+        <View style={styles.notice}>
+          <Notice tone="error" message={message} />
+        </View>
+      )}
+      {isKeypadVisible ? (
+        <Keypad
+          operator="plus"
+          onPressKey={form.pressKey}
+          onNext={form.focusNextField}
+          onHide={form.hideKeypad}
+          submitLabel={t('handEntry.save')}
+          onSubmit={save.run}
+        />
+      ) : (
+        <ScreenFooter>
+          <Button label={t('handEntry.save')} icon={Check} isBusy={save.isPending} onPress={save.run} />
+        </ScreenFooter>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { ...CONTENT_COLUMN, paddingVertical: 4 },
+});
