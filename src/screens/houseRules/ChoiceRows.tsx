@@ -17,7 +17,7 @@ export function CanastasToGoOutRow({ editor: { form, isLocked } }: { editor: Rul
   const { t, formatNumber } = useI18n();
   const width = useInputWidth();
   const { rules } = form;
-  const label = t('houseRules.canastasToGoOut');
+  const label = t('rules.canastasToGoOut');
   const defaultCount = getDefaultRules(rules.variant).canastasToGoOut;
   const isChanged = rules.canastasToGoOut !== defaultCount;
   const changeNote = isChanged

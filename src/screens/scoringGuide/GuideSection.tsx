@@ -14,7 +14,6 @@ function getFootnote(sectionId: RuleSectionId, rules: RuleSet, t: TFunction): st
       if (rules.variant === 'modernAmerican') return t('guide.threesByColor');
       return rules.redThreesRequireCanasta ? t('guide.threesNeedCanasta') : t('guide.threesNeedMeld');
     case 'goingOut':
-      return t('guide.goingOutCondition', { count: rules.canastasToGoOut });
     case 'specialCanastas':
       return undefined;
     default:
@@ -44,6 +43,9 @@ export function GuideSection({ section, rules }: { section: RuleSection; rules: 
               detail={specialHand && <SpecialHandExample specialHand={specialHand} />}
             />
           ))}
+        {section.id === 'goingOut' && (
+          <RuleValueRow label={t('rules.canastasToGoOut')} value={rules.canastasToGoOut} />
+        )}
       </ListCard>
     </Section>
   );

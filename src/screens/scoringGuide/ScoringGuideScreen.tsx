@@ -4,7 +4,6 @@ import { hasHouseRules, type RuleSet } from '../../domain/ruleSet';
 import { STANDARD_PENALTIES } from '../../domain/sharedTeamHand';
 import { useI18n } from '../../i18n/I18nContext';
 import type { ScreenProps } from '../../navigation/routes';
-import type { AppState } from '../../store/AppState';
 import { selectActiveGame, selectGame, selectNewGameRules } from '../../store/selectors';
 import { useAppState } from '../../store/StoreContext';
 import { AppText } from '../../ui/AppText';
@@ -20,11 +19,6 @@ import { describeRuleSections } from '../common/rules/describeRuleSections';
 import { RuleValueRow } from '../common/rules/RuleValueRow';
 import { GuideSection } from './GuideSection';
 import { SignTable } from './SignTable';
-
-function selectGuideRules(state: AppState, gameId: string | undefined): RuleSet {
-  const game = gameId === undefined ? selectActiveGame(state) : selectGame(state, gameId);
-  return game?.rulesSnapshot ?? selectNewGameRules(state);
-}
 
 function TargetPanel({ rules }: { rules: RuleSet }) {
   const { t, formatNumber } = useI18n();
@@ -49,10 +43,17 @@ function TargetPanel({ rules }: { rules: RuleSet }) {
 
 export function ScoringGuideScreen({ route }: ScreenProps<'ScoringGuide'>) {
   const { t } = useI18n();
-  const rules = useAppState((state) => selectGuideRules(state, route.params?.gameId));
+  const gameId = route.params?.gameId;
+  const game = useAppState((state) =>
+    gameId === undefined ? selectActiveGame(state) : selectGame(state, gameId),
+  );
+  const newGameRules = useAppState(selectNewGameRules);
+  const rules = game?.rulesSnapshot ?? newGameRules;
+  const subtitle = game ? t('guide.forThisGame') : t('guide.forNextGame');
+
   return (
     <Screen
-      header={<BrandHeader title={t('guide.title')} left={<BackButton />} />}
+      header={<BrandHeader title={t('guide.title')} subtitle={subtitle} left={<BackButton />} />}
       hero={<TargetPanel rules={rules} />}
     >
       {describeRuleSections(rules, t).map((section) => (

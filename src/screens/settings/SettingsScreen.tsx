@@ -58,7 +58,8 @@ function GroupSection() {
         <ListRow
           icon={SlidersHorizontal}
           title={t('houseRules.title')}
-          value={isPro ? t(`variants.${group.rules.variant}`) : t('settings.proBadge')}
+          subtitle={isPro ? t(`variants.${group.rules.variant}`) : undefined}
+          value={isPro ? undefined : t('settings.proBadge')}
           onPress={() => navigation.navigate('HouseRules')}
         />
         <ListRow

@@ -85,13 +85,8 @@ function describeModernAmericanSections(rules: RuleSet, t: TFunction): RuleSecti
     },
     {
       id: 'threes',
-      fields: ['one', 'two', 'three', 'four'].map((key, index) =>
-        describeBonus(
-          `threes.${key}`,
-          t('rules.threesOfOneColor', { count: index + 1 }),
-          undefined,
-          RED_THREE,
-        ),
+      fields: (['one', 'two', 'three', 'four'] as const).map((key) =>
+        describeBonus(`threes.${key}`, t(`rules.threesOfOneColor.${key}`), undefined, RED_THREE),
       ),
     },
     { id: 'goingOut', fields: [describeBonus('goOut', t('scoreLines.goingOut'))] },
