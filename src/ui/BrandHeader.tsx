@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { LightStatusBar } from './LightStatusBar';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { BRAND_COLORS } from './theme/colors';
@@ -8,7 +8,7 @@ import { ThemeContext, useColors } from './theme/ThemeContext';
 export function BrandHeader(props: ScreenHeaderProps) {
   const colors = useColors();
   return (
-    <View style={{ backgroundColor: colors.brandStart }}>
+    <View style={[styles.header, { backgroundColor: colors.brandStart }]}>
       <LightStatusBar />
       <ThemeContext value={BRAND_COLORS}>
         <ScreenHeader {...props} />
@@ -16,3 +16,8 @@ export function BrandHeader(props: ScreenHeaderProps) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // The overlap hides the seam that a fractional pixel ratio leaves above the panel.
+  header: { marginBottom: -1, zIndex: 1 },
+});

@@ -29,5 +29,5 @@ const styles = StyleSheet.create({
     height: OVERSCROLL_HEIGHT,
   },
   panel: { borderBottomLeftRadius: RADII.panel, borderBottomRightRadius: RADII.panel },
-  content: { ...CONTENT_COLUMN, gap: 12, paddingTop: 4, paddingBottom: 20 },
+  content: { ...CONTENT_COLUMN, gap: 12, paddingTop: 8, paddingBottom: 20 },
 });

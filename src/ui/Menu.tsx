@@ -37,7 +37,7 @@ export function Menu({ items, onClose }: { items: readonly MenuItem[]; onClose: 
   }
 
   return (
-    <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+    <View aria-modal onAccessibilityEscape={onClose} style={[StyleSheet.absoluteFill, styles.overlay]}>
       <Pressable
         role="button"
         aria-label={t('common.closeMenu')}
@@ -67,6 +67,7 @@ export function Menu({ items, onClose }: { items: readonly MenuItem[]; onClose: 
 }
 
 const styles = StyleSheet.create({
+  overlay: { zIndex: 2 },
   column: { ...CONTENT_COLUMN, flexShrink: 1, alignItems: 'flex-end', pointerEvents: 'box-none' },
   menu: { flexShrink: 1, width: 280, borderRadius: RADII.card, boxShadow: SHADOWS.overlay },
 });

@@ -76,5 +76,5 @@ export function FormScrollView({ children }: PropsWithChildren) {
 }
 
 const styles = StyleSheet.create({
-  content: { ...CONTENT_COLUMN, gap: 4, paddingBottom: 8 },
+  content: { ...CONTENT_COLUMN, gap: 4, paddingBottom: 4 },
 });

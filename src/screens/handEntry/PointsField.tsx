@@ -17,7 +17,7 @@ import {
 } from './HandFormContext';
 
 /** A sum of card values, typed on the keypad or taken from the Card Counter. */
-export function PointsField(fieldId: PointsFieldId) {
+export function PointsField({ warning, ...fieldId }: PointsFieldId & { warning?: string }) {
   const { teamIndex, field } = fieldId;
   const { t } = useI18n();
   const navigation = useAppNavigation();
@@ -37,6 +37,7 @@ export function PointsField(fieldId: PointsFieldId) {
       value={useNumericField(teamIndex, field)}
       input={useHandFormState(({ focus }) => (focus && isSameField(focus, fieldId) ? focus.input : null))}
       hasError={useHasIssue(teamIndex, [field])}
+      warning={warning}
       onPress={() => form.focusField(fieldId)}
       trailing={
         <Touchable

@@ -28,18 +28,6 @@ export function ScoreReasonNote({ teamIndex, field }: { teamIndex: TeamIndex; fi
   return reason ? <Note>{t(`scoreReasons.${reason}`)}</Note> : null;
 }
 
-export function MeldedPointsWarning({ teamIndex }: { teamIndex: TeamIndex }) {
-  const { t } = useI18n();
-  const rules = useHandForm().game.rulesSnapshot;
-  const points = useHandFormState(
-    ({ draft }) =>
-      getHandWarnings(draft.entries, rules)
-        .filter((warning) => warning.code === 'meldedBelowCanastas')
-        .find((warning) => warning.teamIndex === teamIndex)?.minimumPoints,
-  );
-  return points === undefined ? null : <Note>{t('handWarnings.meldedBelowCanastas', { points })}</Note>;
-}
-
 export function DeckTotalWarning() {
   const { t } = useI18n();
   const rules = useHandForm().game.rulesSnapshot;

@@ -81,6 +81,6 @@ export function Celebration() {
 }
 
 const styles = StyleSheet.create({
-  container: { overflow: 'hidden', pointerEvents: 'none' },
+  container: { zIndex: 2, overflow: 'hidden', pointerEvents: 'none' },
   piece: { position: 'absolute', top: 0 },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { TeamIndex } from '../../domain/pair';
 import { useI18n } from '../../i18n/I18nContext';
+import { AppText } from '../AppText';
 import { ControlFrame } from '../ControlFrame';
 import { ScoreText } from '../ScoreText';
 import { getTeamColors } from '../theme/colors';
@@ -30,6 +31,8 @@ interface NumberFieldProps {
   input: NumberInput | null;
   onPress: () => void;
   hasPlusSign?: boolean;
+  /** A short warning under the number. It fits in the field's height, so the form does not move. */
+  warning?: string;
   hasError?: boolean;
   trailing?: ReactNode;
 }
@@ -42,6 +45,7 @@ export function NumberField({
   input,
   onPress,
   hasPlusSign = false,
+  warning,
   hasError,
   trailing,
 }: NumberFieldProps) {
@@ -56,6 +60,7 @@ export function NumberField({
       <Touchable
         label={label}
         aria-valuetext={text}
+        accessibilityHint={warning}
         aria-selected={input !== null}
         onPress={onPress}
         style={styles.field}
@@ -65,6 +70,11 @@ export function NumberField({
             {text}
           </ScoreText>
         </View>
+        {warning !== undefined && (
+          <AppText variant="caption" color="textMuted" align="center" style={styles.warning}>
+            {warning}
+          </AppText>
+        )}
       </Touchable>
       {trailing}
     </ControlFrame>
@@ -73,5 +83,6 @@ export function NumberField({
 
 const styles = StyleSheet.create({
   field: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  warning: { marginTop: -3 },
   selection: { paddingHorizontal: 4, borderRadius: 6 },
 });

@@ -36,7 +36,8 @@ export const handTexts = {
     dreamHandNotLast: 'A dream hand ends the game, so it must be the last hand',
   },
   handWarnings: {
-    meldedBelowCanastas: 'Canasta cards count too: at least {{points, number}}',
+    meldedLabel: 'Melded points · canasta cards count too',
+    meldedBelowCanastas: 'at least {{points, number}}',
     aboveDeckTotal: 'All the cards together are worth only {{points, number}}',
   },
   cardCounter: {
@@ -108,7 +109,7 @@ export const handTexts = {
     blackThrees: 'Black 3s',
     threes: '3s',
   },
-  wildCanastaTypes: { none: 'None', mixed: '1–3 jokers', allJokers: 'All 4 jokers', allTwos: 'Only 2s' },
+  wildCanastaTypes: { mixed: '1–3 jokers', allJokers: 'All 4 jokers', allTwos: 'Only 2s' },
   specialHands: {
     wildPairs: { name: 'Wild pairs', cards: 'Seven pairs with aces, sevens and one wild pair' },
     pairs: { name: 'Pairs', cards: 'Seven pairs, no wild cards' },
