@@ -6,8 +6,9 @@ import { BrandPanel } from '../../ui/BrandPanel';
 import { RADII } from '../../ui/theme/metrics';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 
-function AddedCount({ count, label }: { count: number; label: string }) {
+function AddedCount({ count, kind }: { count: number; kind: 'groups' | 'players' | 'games' }) {
   const { t, formatSignedNumber } = useI18n();
+  const label = t(`restore.${kind}`, { count });
   return (
     <View accessible aria-label={t('restore.addedCount', { label, value: count })} style={styles.count}>
       <AppText variant="title">{formatSignedNumber(count)}</AppText>
@@ -35,9 +36,9 @@ export function BackupSummary({ plan }: { plan: RestorePlan }) {
         {t('restore.previewMessage')}
       </AppText>
       <View style={styles.counts}>
-        <AddedCount count={plan.addedGroupCount} label={t('restore.groups')} />
-        <AddedCount count={plan.addedPlayerCount} label={t('restore.players')} />
-        <AddedCount count={gameCount} label={t('restore.games')} />
+        <AddedCount count={plan.addedGroupCount} kind="groups" />
+        <AddedCount count={plan.addedPlayerCount} kind="players" />
+        <AddedCount count={gameCount} kind="games" />
       </View>
     </BrandPanel>
   );

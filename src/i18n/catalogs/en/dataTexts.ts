@@ -1,8 +1,7 @@
 export const dataTexts = {
   backup: {
     sectionTitle: 'Your data',
-    footnote:
-      'Your games are stored only on this phone. To move to a new phone, back up here, send yourself the file and restore it there.',
+    footnote: 'To move to a new phone, back up here, send yourself the file and restore it there.',
     create: 'Back up',
     creating: 'Creating the file…',
     neverCreated: 'No backup file created yet',
@@ -43,7 +42,7 @@ export const dataTexts = {
   restore: {
     title: 'Restore a backup',
     introTitle: 'Bring your games back',
-    introMessage: 'Choose a backup file from this app. You see what it adds first, and no game is deleted.',
+    introMessage: 'Choose your backup file. You see what it adds before anything changes.',
     chooseFile: 'Choose a file',
     chooseAnotherFile: 'Choose another file',
     checking: 'Checking the file…',
@@ -85,11 +84,15 @@ export const dataTexts = {
       },
     },
     backupDate: 'Backup from {{date}}',
-    previewMessage: 'Restoring adds this to your phone and deletes no game.',
-    groups: 'Groups',
-    players: 'Players',
-    games: 'Games',
-    addedCount: '{{label}} to add: {{value, number}}',
+    previewMessage: 'This is added. No game is deleted.',
+    // The number that a restore adds stands above these labels.
+    groups_one: 'group',
+    groups_other: 'groups',
+    players_one: 'player',
+    players_other: 'players',
+    games_one: 'game',
+    games_other: 'games',
+    addedCount: 'Adds {{value, number}} {{label}}',
     updatedGames_one: '{{count, number}} game is newer in the backup and replaces its version on this phone.',
     updatedGames_other:
       '{{count, number}} games are newer in the backup and replace their versions on this phone.',
@@ -121,7 +124,7 @@ export const dataTexts = {
     upToDateTitle: 'Nothing new in this backup',
     upToDateMessage: 'This phone already has everything in the backup from {{date}}.',
     restoredTitle: 'Backup restored',
-    restoredMessage: 'Your groups, players and games are ready.',
+    restoredMessage: 'Your players and games are back.',
     interruptedTitle: "Couldn't finish restoring",
     interruptedMessage:
       'No game was deleted. Check that this phone has free space, then retry to add what is missing.',

@@ -4,7 +4,7 @@ import type { Bounds, DrawingContext } from './DrawingContext';
 import type { ScorecardWatermark } from './Scorecard';
 
 /** Clockwise, so that the rising score lines cross the stamp instead of striking it through. */
-const STAMP_ROTATION_DEGREES = 9;
+const STAMP_ROTATION_DEGREES = 7;
 const STAMP_HEIGHT = 100;
 /** The alpha channel of the stamp's hexadecimal colour. */
 const STAMP_ALPHA = '4D';
