@@ -32,7 +32,7 @@ export function AddPlayerField({ form, shouldFocus }: { form: AddPlayerForm; sho
   return (
     <>
       <TextField
-        // Remounting applies `autoFocus`, which unlike `focus()` waits until the tab is attached to the window.
+        // Remounting applies `autoFocus`, which unlike `focus()` waits until the native view is attached.
         key={String(shouldFocus)}
         autoFocus={shouldFocus}
         label={t('players.nameLabel')}
