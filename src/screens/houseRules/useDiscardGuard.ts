@@ -1,36 +1,28 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useI18n } from '../../i18n/I18nContext';
-import { useAppNavigation } from '../common/useAppNavigation';
-import { useCloseScreen } from '../common/useCloseScreen';
+import { useGoBack } from '../../ui/useGoBack';
 import { useDialogs } from '../common/useDialogs';
+import { useLeaveGuard } from '../common/useLeaveGuard';
 
 /** Asks before the screen is left while `hasChanges`. Returns the function that leaves without asking. */
 export function useDiscardGuard(hasChanges: boolean): () => void {
   const { t } = useI18n();
-  const navigation = useAppNavigation();
-  const closeScreen = useCloseScreen();
+  const goBack = useGoBack();
   const { confirmDestructiveAction } = useDialogs();
   const isLeavingAllowedRef = useRef(false);
 
-  async function confirmDiscard(): Promise<boolean> {
+  useLeaveGuard(hasChanges, async () => {
     if (isLeavingAllowedRef.current) return true;
     return confirmDestructiveAction({
       title: t('houseRules.discardTitle'),
       message: t('houseRules.discardMessage'),
-      confirmLabel: t('houseRules.discard'),
-      cancelLabel: t('houseRules.keepEditing'),
-    });
-  }
-
-  usePreventRemove(hasChanges, ({ data }) => {
-    void confirmDiscard().then((isConfirmed) => {
-      if (isConfirmed) navigation.dispatch(data.action);
+      confirmLabel: t('common.discard'),
+      cancelLabel: t('common.keepEditing'),
     });
   });
 
   return () => {
     isLeavingAllowedRef.current = true;
-    closeScreen();
+    goBack();
   };
 }

@@ -8,14 +8,14 @@ import { CloseButton } from '../../ui/BackButton';
 import { ListCard } from '../../ui/Card';
 import { OptionRow } from '../../ui/OptionRow';
 import { Sheet } from '../../ui/Sheet';
+import { useGoBack } from '../../ui/useGoBack';
 import { useAsyncAction } from '../common/useAsyncAction';
-import { useCloseScreen } from '../common/useCloseScreen';
 import { useDialogs } from '../common/useDialogs';
 import { LANGUAGE_NAMES } from './languageNames';
 
 export function LanguageSheet() {
   const { t } = useI18n();
-  const closeScreen = useCloseScreen();
+  const goBack = useGoBack();
   const { setLanguage } = useActions();
   const { reportFailure } = useDialogs();
   const languageSetting = useAppState((state) => selectSettings(state).language);
@@ -24,7 +24,7 @@ export function LanguageSheet() {
   const selectLanguage = useAsyncAction(async (language: LanguageSetting) => {
     const result = await setLanguage(language);
     reportFailure(result);
-    if (result.ok) closeScreen();
+    if (result.ok) goBack();
   });
 
   return (

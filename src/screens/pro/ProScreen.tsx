@@ -14,6 +14,7 @@ import { HeroPanel } from '../../ui/HeroPanel';
 import { Screen } from '../../ui/Screen';
 import { ScreenFooter } from '../../ui/ScreenFrame';
 import { MAX_CONTROL_FONT_SCALE } from '../../ui/theme/typography';
+import { useContentWidth } from '../../ui/useContentWidth';
 import { useAppNavigation } from '../common/useAppNavigation';
 import { BenefitList } from './BenefitList';
 import { PurchaseControls } from './PurchaseControls';
@@ -23,10 +24,10 @@ const FAN_WIDTH_PER_WINDOW_HEIGHT = 0.27;
 
 function ProHero({ isUnlocked }: { isUnlocked: boolean }) {
   const { t } = useI18n();
-  const { height } = useWindowDimensions();
+  const fanWidth = Math.min(useWindowDimensions().height * FAN_WIDTH_PER_WINDOW_HEIGHT, useContentWidth());
   return (
     <HeroPanel>
-      <CardFan width={height * FAN_WIDTH_PER_WINDOW_HEIGHT} />
+      <CardFan width={fanWidth} />
       <View>
         <AppText role="heading" variant="largeTitle" align="center">
           {t('pro.title')}

@@ -1,5 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { buildGame, buildGroup, buildProfile, type StoredData } from '../../../test/builders';
+import {
+  buildFinishedGame,
+  buildGame,
+  buildGroup,
+  buildProfile,
+  type StoredData,
+} from '../../../test/builders';
 import { renderApp } from '../../../test/renderApp';
 import { openTab, pressButton } from '../../../test/userActions';
 import { CLASSIC_RULES } from '../../domain/classic/classicRules';
@@ -28,6 +34,18 @@ describe('source of the rules', () => {
 
     expect(screen.getByText('Classic with house rules')).toBeOnTheScreen();
     expect(screen.getByText('3,500')).toBeOnTheScreen();
+  });
+
+  test('describes the finished game that it is opened from', async () => {
+    const finishedGame = buildFinishedGame({ rulesSnapshot: { ...CLASSIC_RULES, goOut: 250 } });
+    await renderApp({ games: [finishedGame] });
+    await openTab('History');
+    await pressButton(/Team A/);
+    await pressButton('Menu');
+
+    await pressButton('Scoring guide');
+
+    expect(screen.getByLabelText('Going out, 250')).toBeOnTheScreen();
   });
 
   test("uses the group's rules without an active game", async () => {

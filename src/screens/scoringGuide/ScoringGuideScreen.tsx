@@ -65,7 +65,7 @@ export function ScoringGuideScreen({ route }: ScreenProps<'ScoringGuide'>) {
       <Section title={t('guide.usualPenalties')}>
         <ListCard>
           {STANDARD_PENALTIES.map(({ kind, points }) => (
-            <RuleValueRow key={kind} label={t(`guide.penalties.${kind}`)} value={points} />
+            <RuleValueRow key={kind} label={t(`adjustments.${kind}`)} value={points} />
           ))}
         </ListCard>
       </Section>

@@ -16,7 +16,6 @@ export const ruleTexts = {
     totalFrom: '{{from, number}} or more',
     naturalCanasta: 'Natural canasta',
     mixedCanasta: 'Mixed canasta',
-    wildCanasta: 'Wild canasta',
     withoutWildCards: 'No wild cards',
     withWildCards: 'With 2s or jokers',
     onlyWildCards: 'Only 2s and jokers',
@@ -56,8 +55,6 @@ export const ruleTexts = {
     save: 'Save rules',
     discardTitle: 'Discard your changes?',
     discardMessage: 'The house rules stay as they were.',
-    discard: 'Discard',
-    keepEditing: 'Keep editing',
   },
   guide: {
     title: 'Scoring guide',
@@ -84,10 +81,5 @@ export const ruleTexts = {
       row: 'Canastas: {{canastas}}. Threes: {{threes}}. Melds: {{melds}}.',
     },
     usualPenalties: 'Usual penalties',
-    penalties: {
-      redThreeKept: 'Red three kept in hand',
-      outWithoutPermission: 'Going out without permission',
-      illegalDiscardTake: 'Illegal take of the discard',
-    },
   },
 } as const;

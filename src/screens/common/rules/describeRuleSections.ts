@@ -27,7 +27,7 @@ function describeClassicSections(rules: RuleSet, t: TFunction): RuleSection[] {
         ...describeCanastas(t),
         describeBonus(
           'wildCanastaBonus',
-          t('rules.wildCanasta'),
+          t('specials.wildCanasta'),
           t('rules.onlyWildCards'),
           CANASTA_FACES.wild,
         ),
@@ -76,7 +76,7 @@ function describeModernAmericanSections(rules: RuleSet, t: TFunction): RuleSecti
         ...(['mixed', 'allJokers', 'allTwos'] as const).map((type) =>
           describeBonus(
             `wildCanastas.${type}`,
-            t('rules.wildCanasta'),
+            t('specials.wildCanasta'),
             t(`wildCanastaTypes.${type}`),
             CANASTA_FACES.wild,
           ),
