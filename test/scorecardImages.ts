@@ -3,13 +3,6 @@ import { screen } from '@testing-library/react-native';
 import type { Bounds } from '../src/screens/sharePreview/scorecard/DrawingContext';
 import { openTab, pressButton } from './userActions';
 
-// CanvasKit runs outside Jest's sandbox, so its `instanceof Array` check rejects a gradient's `colors`.
-// It also accepts the same values flattened into its own typed array.
-const { BLACK, Shader } = globalThis.CanvasKit;
-const makeLinearGradient = Shader.MakeLinearGradient;
-Shader.MakeLinearGradient = (start, end, colors, ...options) =>
-  makeLinearGradient(start, end, BLACK.constructor.from(colors.flatMap((color) => [...color])), ...options);
-
 /** The strip at the bottom edge, which holds the watermark's credit line and nothing else. */
 export const CREDIT_BOUNDS: Bounds = { x: 0, y: 1280, width: 1080, height: 70 };
 

@@ -11,6 +11,7 @@ div:has(+ div > div > div > [role='dialog']) {
 }
 
 div:has(> [role='dialog']) {
+  background-color: transparent !important;
   align-items: center;
   justify-content: flex-end;
 }

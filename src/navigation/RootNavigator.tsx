@@ -69,7 +69,9 @@ export function RootNavigator() {
           options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
         />
         <Stack.Screen name="Restore" component={RestoreScreen} />
-        <Stack.Group screenOptions={SHEET_OPTIONS}>
+        <Stack.Group
+          screenOptions={{ ...SHEET_OPTIONS, contentStyle: { backgroundColor: colors.sheetBackground } }}
+        >
           <Stack.Screen name="CardCounter" component={CardCounterSheet} />
           <Stack.Screen name="Adjustments" component={AdjustmentsSheet} />
           <Stack.Screen name="SpecialCanastas" component={SpecialCanastasSheet} />

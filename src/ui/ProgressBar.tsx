@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Animated, Easing, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { useIsMotionReduced } from './ReducedMotionContext';
 import type { ColorName } from './theme/colors';
 import { RADII } from './theme/metrics';
@@ -28,7 +28,6 @@ export function ProgressBar({ fraction, color = 'primary', trackColor = 'surface
     const animation = Animated.timing(progress, {
       toValue: fraction,
       duration: ANIMATION_DURATION_MS,
-      easing: Easing.out(Easing.cubic),
       useNativeDriver: false,
     });
     animation.start();

@@ -31,7 +31,7 @@ export function Sheet({ title, subtitle, action, footer, scrollViewProps, childr
       role="dialog"
       aria-label={title}
       collapsable={false}
-      style={{ maxHeight, backgroundColor: colors.background }}
+      style={{ maxHeight, backgroundColor: colors.sheetBackground }}
     >
       <View style={styles.header}>
         <View style={styles.titles}>

@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { use } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +7,6 @@ const MIN_BOTTOM_PADDING = 12;
 /** Returns the padding under a screen's last element. The tab bar already covers the bottom inset. */
 export function useBottomPadding(): number {
   const insets = useSafeAreaInsets();
-  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const isAboveTabBar = use(TabBarLayoutContext) !== undefined;
   return isAboveTabBar ? MIN_BOTTOM_PADDING : Math.max(insets.bottom, MIN_BOTTOM_PADDING);
 }

@@ -1,7 +1,8 @@
+import { useState } from 'react';
 import { changeDraftEntry, type HandDraft, type TeamHandChanges } from '../../domain/handDraft';
 import type { TeamIndex } from '../../domain/pair';
 import type { AppState } from '../../store/AppState';
-import { useActions, useAppState } from '../../store/StoreContext';
+import { useAppState, useAppStore } from '../../store/StoreContext';
 
 export function requireDraft(state: AppState, gameId: string): HandDraft {
   const draft = state.draftsByGameId[gameId];
@@ -14,12 +15,14 @@ interface DraftEditor {
   changeEntry: (teamIndex: TeamIndex, changes: TeamHandChanges) => void;
 }
 
-/** For a sheet above Hand Entry, which cannot save or discard the draft while the sheet is open. */
+/** Connects a sheet above Hand Entry to the draft. */
 export function useDraft(gameId: string): DraftEditor {
-  const { updateDraft } = useActions();
+  const store = useAppStore();
+  // A slow save can complete, and discard the draft, after the sheet has opened.
+  const [initialDraft] = useState(() => requireDraft(store.getState(), gameId));
   return {
-    draft: useAppState((state) => requireDraft(state, gameId)),
+    draft: useAppState((state) => state.draftsByGameId[gameId] ?? initialDraft),
     changeEntry: (teamIndex, changes) =>
-      updateDraft(gameId, (draft) => changeDraftEntry(draft, teamIndex, changes)),
+      store.actions.updateDraft(gameId, (draft) => changeDraftEntry(draft, teamIndex, changes)),
   };
 }

@@ -4,10 +4,7 @@ import { useEffect } from 'react';
 import { useI18n } from '../../i18n/I18nContext';
 import { useServices } from '../../services/ServicesContext';
 import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
-import { IconBadge } from '../../ui/IconBadge';
-import { Screen } from '../../ui/Screen';
-import { ScreenHeader } from '../../ui/ScreenHeader';
+import { StatusScreen } from '../common/StatusScreen';
 
 export function CrashScreen({ onRestart }: { onRestart: () => void }) {
   const { t } = useI18n();
@@ -17,14 +14,12 @@ export function CrashScreen({ onRestart }: { onRestart: () => void }) {
   useEffect(() => device.hideSplashScreen(), [device]);
 
   return (
-    <Screen header={<ScreenHeader />}>
-      <EmptyState
-        illustration={<IconBadge icon={TriangleAlert} size={72} />}
-        title={t('crash.title')}
-        message={t('crash.message')}
-      >
-        <Button label={t('crash.restart')} icon={RotateCw} onPress={onRestart} />
-      </EmptyState>
-    </Screen>
+    <StatusScreen
+      icon={TriangleAlert}
+      tone="error"
+      title={t('crash.title')}
+      message={t('crash.message')}
+      actions={<Button label={t('crash.restart')} icon={RotateCw} onPress={onRestart} />}
+    />
   );
 }

@@ -5,13 +5,13 @@ import { mapPair, TEAM_INDEXES, type Pair, type TeamIndex } from '../../domain/p
 import type { ScoreLine, ScoreLineKind } from '../../domain/scoreLine';
 import { useI18n } from '../../i18n/I18nContext';
 import { AppText } from '../../ui/AppText';
+import { EMPTY_VALUE } from '../../ui/emptyValue';
 import { ScoreText } from '../../ui/ScoreText';
 import { TeamLabel } from '../../ui/TeamLabel';
 import { MAX_CONTROL_FONT_SCALE } from '../../ui/theme/typography';
 import { useContentWidth } from '../../ui/useContentWidth';
 import { describeScoreLine } from '../common/describeScoreLine';
 
-const EMPTY_CELL = '–';
 const CELL_PADDING = 6;
 
 function useCellWidth(): number {
@@ -93,7 +93,7 @@ function ScoreLineValue({ line }: { line: ScoreLine | undefined }) {
   if (!line)
     return (
       <AppText {...textProps} color="textMuted">
-        {EMPTY_CELL}
+        {EMPTY_VALUE}
       </AppText>
     );
   return (

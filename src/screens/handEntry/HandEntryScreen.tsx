@@ -115,5 +115,5 @@ export function HandEntryScreen({ route }: ScreenProps<'HandEntry'>) {
 }
 
 const styles = StyleSheet.create({
-  totals: { ...CONTENT_COLUMN, paddingBottom: 2 },
+  totals: { ...CONTENT_COLUMN, paddingBottom: 6 },
 });

@@ -26,7 +26,10 @@ export function SaveArea({ onSaved }: { onSaved: () => void }) {
   const save = useAsyncAction(async () => {
     setErrorMessage(null);
     const result = await saveHand(form.store.getState().draft);
-    if (result.ok) return onSaved();
+    if (result.ok) {
+      onSaved();
+      return;
+    }
     device.playHaptic('error');
     if (result.error.code === 'invalidHand') form.showIssues(result.error.issues);
     else setErrorMessage(describeActionError(result.error, t));

@@ -72,9 +72,12 @@ export function NewGameScreen() {
   }
 
   function toggleFromPaper() {
-    if (!isFromPaper) return showStartingTotals();
-    setIsFromPaper(false);
-    hideKeypad();
+    if (isFromPaper) {
+      setIsFromPaper(false);
+      hideKeypad();
+    } else {
+      showStartingTotals();
+    }
   }
 
   /** The starting totals are the last section, so this keeps them above the keypad. */

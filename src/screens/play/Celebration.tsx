@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Animated, Easing, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { useServices } from '../../services/ServicesContext';
 import { Suit } from '../../ui/cards/Suit';
 import type { SuitName } from '../../ui/cards/suits';
@@ -63,7 +63,7 @@ export function Celebration() {
       toValue: 1,
       delay: DELAY_MS,
       duration: DURATION_MS,
-      easing: Easing.linear,
+      easing: (fraction) => fraction,
       useNativeDriver: true,
     });
     animation.start();

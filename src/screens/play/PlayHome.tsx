@@ -28,7 +28,7 @@ import { GroupButton } from '../common/GroupButton';
 import { RematchButton } from '../common/RematchButton';
 import { UnreadableGamesNotice } from '../common/UnreadableGamesNotice';
 import { useAppNavigation } from '../common/useAppNavigation';
-import { useOpenNewGame } from './useOpenNewGame';
+import { useOpenNewGame } from '../common/useOpenNewGame';
 
 function AddPlayersPrompt({ playerCount }: { playerCount: number }) {
   const { t } = useI18n();

@@ -5,7 +5,7 @@ import { useI18n } from '../../i18n/I18nContext';
 import type { MenuItem } from '../../ui/Menu';
 import { useAppNavigation } from '../common/useAppNavigation';
 import { useScoringGuideMenuItem } from '../common/useScoringGuideMenuItem';
-import { useOpenNewGame } from './useOpenNewGame';
+import { useOpenNewGame } from '../common/useOpenNewGame';
 import { useUndo } from './useUndo';
 
 /** Returns the menu items that the live and the finished scoreboard share. */

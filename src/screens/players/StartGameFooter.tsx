@@ -2,7 +2,7 @@ import Play from 'lucide-react-native/icons/play';
 import { useI18n } from '../../i18n/I18nContext';
 import { Button } from '../../ui/Button';
 import { ScreenFooter } from '../../ui/ScreenFrame';
-import { useOpenNewGame } from '../play/useOpenNewGame';
+import { useOpenNewGame } from '../common/useOpenNewGame';
 
 export function StartGameFooter() {
   const { t } = useI18n();

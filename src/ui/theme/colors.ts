@@ -2,6 +2,7 @@ import type { TeamIndex } from '../../domain/pair';
 
 export const LIGHT_COLORS = {
   background: '#F7F3EA',
+  sheetBackground: '#F7F3EA',
   surface: '#FFFFFF',
   surfaceMuted: '#EEE8DA',
   border: '#DED6C4',
@@ -26,6 +27,7 @@ export type ColorName = keyof Colors;
 
 export const DARK_COLORS: Colors = {
   background: '#0D1412',
+  sheetBackground: '#121B18',
   surface: '#18221E',
   surfaceMuted: '#222E29',
   border: '#2F3D37',

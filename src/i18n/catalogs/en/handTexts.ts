@@ -49,7 +49,7 @@ export const handTexts = {
     aboveDeckCount: 'The deck has only {{cardCount, number}}',
   },
   adjustments: {
-    hint: 'Choose a team, then add a penalty or type an amount.',
+    hint: 'Choose a team, then what to add.',
     addTo: 'Add to {{team}}',
     redThreeKept: 'Red three kept in hand',
     outWithoutPermission: 'Going out without permission',

@@ -1,6 +1,6 @@
 import { selectCanStartGame } from '../../store/selectors';
 import { useAppState } from '../../store/StoreContext';
-import { useAppNavigation } from '../common/useAppNavigation';
+import { useAppNavigation } from './useAppNavigation';
 
 /** Returns a function that opens New Game, by way of the Pro screen in a group that needs Pro. */
 export function useOpenNewGame(): () => void {
