@@ -155,6 +155,7 @@ describe('picking a backup', () => {
     ['a player without a group', (backup) => (backup.players[1].groupId = 'other'), 'players.1.groupId'],
     ['a game without a group', (backup) => (backup.games[0].groupId = 'other'), 'games.0.players'],
     ['a game with a missing player', (backup) => backup.players.pop(), 'games.0.players'],
+    ['a blank team name', (backup) => (backup.games[0].teams[0].name = ' '), 'games.0.teamName'],
     ['a duplicate game', (backup) => backup.games.push(backup.games[0]), 'games.1.id'],
     ['a duplicate hand', (backup) => (backup.games[0].hands[1].id = 'hand-1'), 'games.0.hands.1'],
     ['a local date', (backup) => (backup.games[0].startedAt = '01/03/2026'), 'games.0.startedAt'],

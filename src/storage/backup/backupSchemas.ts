@@ -3,7 +3,7 @@ import type { Backup } from '../../domain/restore/backup';
 import { createFailure, createSuccess, type Result } from '../../domain/result';
 import { VARIANTS } from '../../domain/ruleSet';
 import { STRICT_PREFERENCES } from '../../domain/strictPreferences';
-import { validateName, type NameKind } from '../../domain/validateName';
+import { normalizeName, validateName, type NameKind } from '../../domain/validateName';
 import { RULE_SET_SCHEMAS } from '../../domain/validateRules';
 import { isTimestamp } from '../shapeChecks';
 import { BACKUP_FORMAT_VERSION, type BackupGame } from './backupFormat';
@@ -52,6 +52,9 @@ const player = Joi.object({
   updatedAt: timestamp,
 });
 
+// `validateGameSetup` applies the rules for team names.
+const teamName = Joi.string().custom(normalizeName);
+
 export const BACKUP_HEADER_SCHEMA = Joi.object<BackupHeader & { formatVersion: number }>({
   formatVersion: Joi.valid(BACKUP_FORMAT_VERSION),
   createdAt: timestamp,
@@ -63,7 +66,7 @@ export const BACKUP_HEADER_SCHEMA = Joi.object<BackupHeader & { formatVersion: n
 export const BACKUP_GAME_SCHEMA = Joi.object<BackupGame>({
   id,
   groupId: id,
-  teams: createPairSchema(Joi.object({ name: createNameSchema('team'), playerIds: createPairSchema(id) })),
+  teams: createPairSchema(Joi.object({ name: teamName, playerIds: createPairSchema(id) })),
   firstDealerSeat: Joi.number(),
   startingTotals: createPairSchema(Joi.number()),
   rulesSnapshot: rules,

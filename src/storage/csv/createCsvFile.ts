@@ -36,23 +36,24 @@ export interface CsvOptions {
   /** Spreadsheets expect a semicolon in locales whose decimal separator is a comma. */
   delimiter: ',' | ';';
   columnLabels: Record<CsvColumn, string>;
-  /** Each kind of score line has a column with its points, between `wentOut` and `score`. */
+  /** Each kind of score line has a column between `wentOut` and `score`, empty in a hand without that line. */
   scoreLineLabels: Record<ScoreLineKind, string>;
   variantLabels: Record<Variant, string>;
   wentOutLabels: Record<WentOut, string>;
   resultLabels: Record<CsvResult, string>;
 }
 
-type Row = (string | number)[];
+/** Undefined is an empty cell. */
+type Row = (string | number | undefined)[];
 
 function getResult(game: Game, teamIndex: TeamIndex): CsvResult {
   if (game.winnerTeamIndex === null) return 'active';
   return game.winnerTeamIndex === teamIndex ? 'won' : 'lost';
 }
 
-function calculateColumnPoints(teamHand: ScoredTeamHand, rules: RuleSet): number[] {
+function calculateColumnPoints(teamHand: ScoredTeamHand, rules: RuleSet): Row {
   const lines = calculateScoreLines(teamHand, rules);
-  return SCORE_LINE_KINDS.map((kind) => lines.find((line) => line.kind === kind)?.points ?? 0);
+  return SCORE_LINE_KINDS.map((kind) => lines.find((line) => line.kind === kind)?.points);
 }
 
 function createGameRows(
@@ -70,11 +71,11 @@ function createGameRows(
       options.variantLabels[game.rulesSnapshot.variant],
       index + 1,
       game.teams[teamIndex].name,
-      ...game.teams[teamIndex].playerIds.map((playerId) => playerNamesById.get(playerId) ?? ''),
+      ...game.teams[teamIndex].playerIds.map((playerId) => playerNamesById.get(playerId)),
       options.wentOutLabels[entries[teamIndex].wentOut],
       ...calculateColumnPoints(entries[teamIndex], game.rulesSnapshot),
       entries[teamIndex].score,
-      runningTotals[index + 1]?.[teamIndex] ?? '',
+      runningTotals[index + 1]?.[teamIndex],
       options.resultLabels[getResult(game, teamIndex)],
     ]),
   );
