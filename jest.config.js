@@ -18,6 +18,8 @@ function createPhoneProject(platform, preset) {
     testEnvironment: '<rootDir>/test/setup/CanvasKitEnvironment.js',
     setupFiles: ['@shopify/react-native-skia/jestSetup.js', '<rootDir>/test/setup/mockLibraries.ts'],
     setupFilesAfterEnv: [FAIL_ON_CONSOLE, '<rootDir>/test/setup/resetDevice.ts'],
+    // Real timers of animations and navigation would update components outside `act`, at random moments.
+    fakeTimers: { enableGlobally: true },
     transform: { '\\.mjs$': getBabelTransform(preset) },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${UNTRANSPILED_PACKAGES}|`),

@@ -9,6 +9,8 @@ import { validateName, type NameIssue } from './validateName';
 
 export const MIN_STARTING_TOTAL = -50000;
 
+const STARTING_TOTAL_SCHEMA = Joi.number().multiple(POINT_STEP).min(MIN_STARTING_TOTAL);
+
 export type SetupIssue =
   | { field: 'teamName'; teamIndex: TeamIndex; nameIssue: NameIssue }
   | { field: 'startingTotal'; teamIndex: TeamIndex }
@@ -16,8 +18,9 @@ export type SetupIssue =
   | { field: 'firstDealerSeat' };
 
 export function isValidStartingTotal(total: number, rules: RuleSet): boolean {
-  const schema = Joi.number().multiple(POINT_STEP).min(MIN_STARTING_TOTAL).less(rules.target);
-  return schema.validate(total, STRICT_PREFERENCES).error === undefined;
+  return (
+    STARTING_TOTAL_SCHEMA.validate(total, STRICT_PREFERENCES).error === undefined && total < rules.target
+  );
 }
 
 /** Returns every error of `setup`; empty when it is valid. `groupPlayerIds` are the players it may use. */

@@ -15,7 +15,7 @@ export interface Settings {
   theme: ThemeSetting;
   currentGroupId: string;
   proUnlocked: boolean;
-  /** When the store last confirmed the purchase. */
+  /** When the store confirmed the purchase. */
   proCheckedAt: string | null;
   /** When a backup file was last created. */
   lastBackupAt: string | null;

@@ -3,6 +3,9 @@ import { createFailure, createSuccess, type Result } from './result';
 
 export const MAX_NAME_LENGTHS = { player: 30, group: 30, team: 24 };
 
+// A name is validated as an array of code points, because joi's string length counts UTF-16 code units.
+const CODE_POINTS_SCHEMA = Joi.array().min(1).max(Joi.ref('$maxLength'));
+
 export type NameKind = keyof typeof MAX_NAME_LENGTHS;
 
 export type NameIssue = { code: 'empty' } | { code: 'tooLong'; maxLength: number } | { code: 'duplicate' };
@@ -27,8 +30,7 @@ export function validateName(
   const normalizedName = normalizeName(name);
   const maxLength = MAX_NAME_LENGTHS[kind];
 
-  // The array of code points is validated because joi's string length counts UTF-16 code units.
-  const { error } = Joi.array().min(1).max(maxLength).validate(Array.from(normalizedName));
+  const { error } = CODE_POINTS_SCHEMA.validate(Array.from(normalizedName), { context: { maxLength } });
   if (error) return createFailure(normalizedName === '' ? { code: 'empty' } : { code: 'tooLong', maxLength });
 
   const nameKey = getNameKey(normalizedName);

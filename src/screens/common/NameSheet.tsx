@@ -7,7 +7,7 @@ import { Sheet } from '../../ui/Sheet';
 import { TextField } from '../../ui/TextField';
 import { describeActionError } from './describeActionError';
 import { useAsyncAction } from './useAsyncAction';
-import { useCloseScreen } from './useCloseScreen';
+import { useGoBack } from '../../ui/useGoBack';
 
 interface NameSheetProps {
   title: string;
@@ -20,7 +20,7 @@ interface NameSheetProps {
 /** A form with one name field. It closes once `saveName` succeeds, and keeps the text when it fails. */
 export function NameSheet({ title, fieldLabel, submitLabel, initialName = '', saveName }: NameSheetProps) {
   const { t } = useI18n();
-  const closeScreen = useCloseScreen();
+  const closeScreen = useGoBack();
   const [name, setName] = useState(initialName);
   const [error, setError] = useState<ActionError | null>(null);
 

@@ -4,7 +4,7 @@ import { useActions, useAppState } from '../../store/StoreContext';
 import { ListCard } from '../../ui/Card';
 import { useAppNavigation } from '../common/useAppNavigation';
 import { useAsyncAction } from '../common/useAsyncAction';
-import { useCloseScreen } from '../common/useCloseScreen';
+import { useGoBack } from '../../ui/useGoBack';
 import { useDialogs } from '../common/useDialogs';
 import { GroupRow } from './GroupRow';
 import { useGroupDeletion } from './useGroupDeletion';
@@ -13,7 +13,7 @@ import { useGroupDeletion } from './useGroupDeletion';
 export function GroupList() {
   const { compareNames } = useI18n();
   const navigation = useAppNavigation();
-  const closeScreen = useCloseScreen();
+  const closeScreen = useGoBack();
   const { reportFailure } = useDialogs();
   const { switchGroup } = useActions();
   const requestDeletion = useGroupDeletion();

@@ -16,6 +16,8 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { ScreenFooter } from '../../ui/ScreenFrame';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { useGoBack } from '../../ui/useGoBack';
+import { useDiscardGuard } from '../common/useDiscardGuard';
 import { describeActionError } from '../common/describeActionError';
 import { describeRuleSections } from '../common/rules/describeRuleSections';
 import type { RuleField } from '../common/rules/RuleSection';
@@ -23,7 +25,6 @@ import { useAppNavigation } from '../common/useAppNavigation';
 import { useAsyncAction } from '../common/useAsyncAction';
 import { GameSection, ValuesSection } from './EditorSections';
 import type { RuleEditor } from './RuleEditor';
-import { useDiscardGuard } from './useDiscardGuard';
 import { useRowScrolling } from './useRowScrolling';
 import { useRulesForm } from './useRulesForm';
 
@@ -36,7 +37,8 @@ export function HouseRulesScreen() {
   const isLocked = !useAppState(selectIsPro);
   const form = useRulesForm(group.rules);
   const { scrollViewProps, contentRef, rowTracker } = useRowScrolling();
-  const leaveScreen = useDiscardGuard(form.hasChanges && !isLocked);
+  const goBack = useGoBack();
+  const allowLeaving = useDiscardGuard(form.hasChanges && !isLocked, t('houseRules.discardTitle'));
   const [saveError, setSaveError] = useState<ActionError | null>(null);
 
   const editor: RuleEditor = { form, rowTracker, isLocked };
@@ -55,7 +57,8 @@ export function HouseRulesScreen() {
     setSaveError(null);
     const result = await setGroupRules(group.id, form.rules);
     if (result.ok) {
-      leaveScreen();
+      allowLeaving();
+      goBack();
       return;
     }
     setSaveError(result.error);

@@ -18,8 +18,7 @@ import { TeamColumns } from '../../ui/TeamColumns';
 import { describeActionError, describeNameIssue } from '../common/describeActionError';
 import { useAppNavigation } from '../common/useAppNavigation';
 import { useAsyncAction } from '../common/useAsyncAction';
-import { useDialogs } from '../common/useDialogs';
-import { useLeaveGuard } from '../common/useLeaveGuard';
+import { useDiscardGuard } from '../common/useDiscardGuard';
 import { useStartWithConfirmation } from '../common/useStartWithConfirmation';
 import { GameOptions } from './GameOptions';
 import { PlayerChips } from './PlayerChips';
@@ -34,13 +33,11 @@ export function NewGameScreen() {
   const { t } = useI18n();
   const navigation = useAppNavigation();
   const { startGame } = useActions();
-  const { confirmDiscard } = useDialogs();
   const startWithConfirmation = useStartWithConfirmation();
   const rules = useAppState(selectNewGameRules);
   const form = useNewGameForm();
   const numberInput = useTeamNumberInput(form.startingTotals, form.setStartingTotal, MAX_TOTAL_DIGIT_COUNT);
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const hasStarted = useRef(false);
   const [isFromPaper, setIsFromPaper] = useState(false);
   const [hasAttemptedStart, setHasAttemptedStart] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -55,10 +52,7 @@ export function NewGameScreen() {
   const isKeypadVisible = numberInput.focusedTeamIndex !== null;
   const hideKeypad = numberInput.keypadProps.onHide;
 
-  useLeaveGuard(
-    form.hasTypedInput,
-    async () => hasStarted.current || confirmDiscard(t('newGame.discardTitle')),
-  );
+  const allowLeaving = useDiscardGuard(form.hasTypedInput, t('newGame.discardTitle'));
 
   function revealIssues(setupIssues: SetupIssue[]) {
     if (setupIssues.some((issue) => issue.field === 'teamName')) scrollViewRef.current?.scrollTo({ y: 0 });
@@ -93,7 +87,7 @@ export function NewGameScreen() {
     const result = await startWithConfirmation((options) => startGame(setup, options));
     if (result === null) return;
     if (result.ok) {
-      hasStarted.current = true;
+      allowLeaving();
       navigation.popTo('Tabs', { screen: 'PlayTab' });
     } else if (result.error.code === 'invalidSetup') revealIssues(result.error.issues);
     else if (result.error.code === 'proRequired') navigation.navigate('Pro');

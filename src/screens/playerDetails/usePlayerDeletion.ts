@@ -5,7 +5,7 @@ import { useServices } from '../../services/ServicesContext';
 import { selectGroupGames } from '../../store/selectors';
 import { useAppStore } from '../../store/StoreContext';
 import { useAsyncAction } from '../common/useAsyncAction';
-import { useCloseScreen } from '../common/useCloseScreen';
+import { useGoBack } from '../../ui/useGoBack';
 import { useDialogs } from '../common/useDialogs';
 
 /** Returns a function that deletes the player after a confirmation, or offers to hide one who has games. */
@@ -13,7 +13,7 @@ export function usePlayerDeletion({ id, groupId, name, hidden }: Player): () => 
   const { t } = useI18n();
   const { dialogs } = useServices();
   const store = useAppStore();
-  const closeScreen = useCloseScreen();
+  const closeScreen = useGoBack();
   const { confirmDestructiveAction, reportFailure, showMessage } = useDialogs();
 
   async function offerHiding(): Promise<void> {

@@ -6,7 +6,7 @@ import { ListCard } from '../../ui/Card';
 import { Section } from '../../ui/Section';
 import type { RuleField, RuleSection, RuleSectionId } from '../common/rules/RuleSection';
 import { RuleValueRow } from '../common/rules/RuleValueRow';
-import { SpecialHandExample } from './SpecialHandExample';
+import { SpecialHandExample } from '../common/rules/SpecialHandExample';
 
 function getFootnote(sectionId: RuleSectionId, rules: RuleSet, t: TFunction): string | undefined {
   switch (sectionId) {

@@ -9,9 +9,10 @@ import { Sheet } from '../../ui/Sheet';
 import { useGoBack } from '../../ui/useGoBack';
 import { TeamPicker } from '../common/TeamPicker';
 import { useModernAmericanDraft } from '../common/useModernAmericanDraft';
+import { SpecialHandOption } from './SpecialHandOption';
 
 export function SpecialHandSheet({ route }: ScreenProps<'SpecialHand'>) {
-  const { t, formatNumber } = useI18n();
+  const { t } = useI18n();
   const goBack = useGoBack();
   const { game, rules, entries, changeEntry } = useModernAmericanDraft(route.params.gameId);
   const [teamIndex, setTeamIndex] = useState(route.params.teamIndex);
@@ -39,11 +40,11 @@ export function SpecialHandSheet({ route }: ScreenProps<'SpecialHand'>) {
           <OptionRow title={getHandName(null)} isChecked={false} onPress={() => selectHand(null)} />
         )}
         {SPECIAL_HANDS.map((specialHand) => (
-          <OptionRow
+          <SpecialHandOption
             key={specialHand}
-            title={getHandName(specialHand)}
-            subtitle={t(`specialHands.${specialHand}.cards`)}
-            value={formatNumber(rules.specialHands[specialHand])}
+            specialHand={specialHand}
+            points={rules.specialHands[specialHand]}
+            teamIndex={teamIndex}
             isChecked={specialHand === selectedHand}
             onPress={() => selectHand(specialHand)}
           />

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import type { SpecialHand } from '../../domain/modernAmerican/modernAmericanRules';
-import { useI18n } from '../../i18n/I18nContext';
-import { MiniCard, type CardFace } from '../../ui/cards/MiniCard';
-import { useContentWidth } from '../../ui/useContentWidth';
+import type { SpecialHand } from '../../../domain/modernAmerican/modernAmericanRules';
+import { useI18n } from '../../../i18n/I18nContext';
+import { MiniCard, type CardFace } from '../../../ui/cards/MiniCard';
+import { useContentWidth } from '../../../ui/useContentWidth';
 
 const CARD_COUNT = 14;
 const MAX_CARD_WIDTH = 26;
