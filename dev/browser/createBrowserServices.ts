@@ -7,7 +7,7 @@ import { browserDeviceService } from './browserDeviceService';
 import { browserDialogService } from './browserDialogService';
 import { browserFileService } from './browserFileService';
 import { browserFontService } from './browserFontService';
-import './input.css';
+import './phoneDefaults.css';
 import './sheet.css';
 
 /** Resolves once Skia is loaded. */

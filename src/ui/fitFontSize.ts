@@ -1,8 +1,8 @@
-/** Upper bounds of Besley Bold's advance widths, in em. */
+/** Upper bounds of the advance widths of Besley Bold's digits, in em. */
 const GLYPH_WIDTH = 0.66;
 const SEPARATOR_WIDTH = 0.3;
 
-/** Returns `fontSize`, reduced until the formatted number `text` fits in `maxWidth` on one line. */
+/** Returns `fontSize`, reduced until `text`, a formatted number or one word, fits in `maxWidth` on one line. */
 export function fitFontSize(text: string, fontSize: number, maxWidth: number): number {
   const separatorCount = text.replace(/[^\s.,’']/g, '').length;
   const widthInEm = (text.length - separatorCount) * GLYPH_WIDTH + separatorCount * SEPARATOR_WIDTH;

@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useI18n } from '../../i18n/I18nContext';
 import { selectCurrentGroup } from '../../store/selectors';
 import { useAppState } from '../../store/StoreContext';
@@ -25,9 +25,7 @@ export function GroupButton() {
       <AppText variant="secondaryStrong" numberOfLines={1} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
         {name}
       </AppText>
-      <View>
-        <ChevronDown size={18} color={colors.text} />
-      </View>
+      <ChevronDown size={18} color={colors.text} />
     </Touchable>
   );
 }

@@ -1,20 +1,22 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Game } from '../../domain/game';
 import { AppText } from '../../ui/AppText';
 import { RADII } from '../../ui/theme/metrics';
 import { useColors } from '../../ui/theme/ThemeContext';
-import { MAX_CONTROL_FONT_SCALE } from '../../ui/theme/typography';
 import { useNextDealerText } from '../common/useNextDealerText';
 
+/** Like `TableHalf`, sized by the window. */
 export function DealerPill({ game }: { game: Game }) {
   const colors = useColors();
+  const fontSize = useWindowDimensions().height * 0.025;
   return (
     <View style={[styles.pill, { backgroundColor: colors.surfaceMuted }]}>
       <AppText
         variant="bodyStrong"
         align="center"
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-        style={styles.text}
+        allowFontScaling={false}
+        numberOfLines={2}
+        style={{ fontSize, lineHeight: fontSize * 1.3 }}
       >
         {useNextDealerText(game)}
       </AppText>
@@ -23,6 +25,5 @@ export function DealerPill({ game }: { game: Game }) {
 }
 
 const styles = StyleSheet.create({
-  pill: { alignSelf: 'center', paddingHorizontal: 20, paddingVertical: 9, borderRadius: RADII.panel },
-  text: { fontSize: 20, lineHeight: 26 },
+  pill: { alignSelf: 'center', paddingHorizontal: 20, paddingVertical: 8, borderRadius: RADII.panel },
 });

@@ -50,7 +50,7 @@ export function GameSummary({ game, onPress }: { game: Game; onPress: () => void
           <View key={teamIndex} style={styles.team}>
             <View style={styles.names}>
               <TeamLabel teamIndex={teamIndex} name={team.name} />
-              <AppText variant="secondary" color="textMuted">
+              <AppText variant="secondary" color="textMuted" numberOfLines={2}>
                 {getPartnerNames(team)}
               </AppText>
             </View>

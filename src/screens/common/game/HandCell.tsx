@@ -8,6 +8,9 @@ import { CANASTA_FACES, MiniCard, type CardFace } from '../../../ui/cards/MiniCa
 import { ScoreText } from '../../../ui/ScoreText';
 import { TEAM_COLOR_NAMES } from '../../../ui/theme/colors';
 
+/** In a narrower cell the running total goes under the score, clear of the other team's numbers. */
+const MIN_SINGLE_LINE_WIDTH = 125;
+
 function getCanastaFaces(entry: ScoredTeamHand): CardFace[] {
   return Array.from({ length: countCanastas(entry) }, (_, index) => {
     if (index < entry.naturalCanastas) return CANASTA_FACES.natural;
@@ -35,7 +38,7 @@ export function HandCell({ entry, teamIndex, runningTotal, width }: HandCellProp
 
   return (
     <View style={[styles.cell, { width }]}>
-      <View style={styles.scores}>
+      <View style={width >= MIN_SINGLE_LINE_WIDTH && styles.scores}>
         <ScoreText maxWidth={width} color={entry.score < 0 ? 'danger' : 'text'}>
           {formatSignedNumber(entry.score)}
         </ScoreText>
@@ -58,7 +61,7 @@ export function HandCell({ entry, teamIndex, runningTotal, width }: HandCellProp
 }
 
 const styles = StyleSheet.create({
-  cell: { gap: 2, paddingRight: 4 },
+  cell: { gap: 2, paddingRight: 8 },
   scores: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   marks: { minHeight: 18, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 3 },
   ending: { marginLeft: 2 },

@@ -9,17 +9,37 @@ import { useI18n } from '../../../i18n/I18nContext';
 import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
 import { ScoreChart } from '../../../ui/chart/ScoreChart';
+import { fitFontSize } from '../../../ui/fitFontSize';
 import { ScoreText } from '../../../ui/ScoreText';
 import { TeamColumns } from '../../../ui/TeamColumns';
 import { TeamLabel } from '../../../ui/TeamLabel';
 import { getTeamColors, TEAM_COLOR_NAMES } from '../../../ui/theme/colors';
 import { COLUMN_GAP } from '../../../ui/theme/metrics';
 import { useColors } from '../../../ui/theme/ThemeContext';
-import { MAX_CONTROL_FONT_SCALE } from '../../../ui/theme/typography';
-import { useColumnWidth } from '../../../ui/useContentWidth';
+import { MAX_CONTROL_FONT_SCALE, TYPOGRAPHY } from '../../../ui/theme/typography';
+import { useColumnWidth, useContentWidth } from '../../../ui/useContentWidth';
 import { RematchButton } from '../RematchButton';
 import { useAppNavigation } from '../useAppNavigation';
 import { usePlayerNames } from '../usePlayerNames';
+
+/** Shrinks the font until the longest word fits on one line. */
+function WinnerName({ name }: { name: string }) {
+  const contentWidth = useContentWidth();
+  const wordSizes = name
+    .split(' ')
+    .map((word) => fitFontSize(word, TYPOGRAPHY.largeTitle.fontSize, contentWidth));
+  const fontSize = Math.min(...wordSizes);
+  return (
+    <AppText
+      variant="largeTitle"
+      align="center"
+      maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      style={{ fontSize }}
+    >
+      {name}
+    </AppText>
+  );
+}
 
 export function WinnerBanner({ game, winnerTeamIndex }: { game: Game; winnerTeamIndex: TeamIndex }) {
   const { t, formatNumber } = useI18n();
@@ -43,9 +63,7 @@ export function WinnerBanner({ game, winnerTeamIndex }: { game: Game; winnerTeam
               {t('result.winner')}
             </AppText>
           </View>
-          <AppText variant="largeTitle" align="center" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
-            {winner.name}
-          </AppText>
+          <WinnerName name={winner.name} />
         </View>
         <AppText variant="secondary" color="textMuted" align="center">
           {summary}

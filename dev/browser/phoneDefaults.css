@@ -2,3 +2,8 @@
 input:focus {
   outline: none;
 }
+
+/* As in React Native's layout, where nothing shrinks unless it asks to. */
+svg {
+  flex-shrink: 0;
+}
