@@ -1,0 +1,92 @@
+import type { ruleTexts as englishTexts } from '../en/ruleTexts';
+import type { Translation } from '../Translation';
+
+export const ruleTexts: Translation<typeof englishTexts> = {
+  rules: {
+    sections: {
+      minimums: 'Minimum d’ouverture',
+      canastas: 'Canastas',
+      specialCanastas: 'Canastas spéciales',
+      threes: 'Les 3',
+      goingOut: 'Sortie',
+      cardValues: 'Valeur des cartes',
+      penalties: 'Pénalités',
+      specialHands: 'Mains spéciales',
+    },
+    target: 'Objectif de points',
+    totalBelow: 'Moins de {{limit, number}}',
+    totalBetween: 'De {{from, number}} à {{to, number}}',
+    totalFrom: '{{from, number}} ou plus',
+    naturalCanasta: 'Canasta pure',
+    mixedCanasta: 'Canasta impure',
+    withoutWildCards: 'Sans 2 ni joker',
+    withWildCards: 'Avec des 2 ou des jokers',
+    onlyWildCards: 'Que des 2 et des jokers',
+    redThree: 'Chaque 3 rouge',
+    allFourRedThrees: 'Les quatre 3\u00A0rouges',
+    threesOfOneColor: {
+      one: 'Un d’une couleur',
+      two: 'Deux d’une couleur',
+      three: 'Trois d’une couleur',
+      four: 'Les quatre d’une couleur',
+    },
+    goOutConcealed: 'Sortie cachée',
+    goOutConcealedHint: 'Toute la main en un tour',
+    canastasToGoOut: 'Canastas pour sortir',
+    twoAce: '2 et as',
+    lowCardHint: 'Et les 3 noirs étalés',
+    leftInHand: 'Par carte restée en main',
+    heldSetHint: 'Trois ou plus dans une main',
+  },
+  houseRules: {
+    title: 'Règles maison',
+    game: 'Variante',
+    newGamesOnly:
+      'Les modifications ne valent que pour les nouvelles parties. Une partie en cours garde ses règles.',
+    onlyChosenGameSaved:
+      'Seule la variante choisie est enregistrée. Vos valeurs de la variante {{variant}} seront perdues.',
+    locked: 'Avec Canasta Pro, modifiez chaque valeur et comptez les points en Modern American.',
+    unlock: 'Débloquer avec Pro',
+    redThreesRequireCanasta: 'Les 3 rouges exigent une canasta',
+    redThreesRequireCanastaHint: 'Sinon, ils sont déduits',
+    wildCanastaFootnote: 'Laissez la canasta de jokers à 0 si elle ne se joue pas à votre table.',
+    penaltiesFootnote: 'Ces points sont déduits.',
+    on: 'Oui',
+    off: 'Non',
+    defaultValue: 'Par défaut\u00A0: {{value}}',
+    rangeError:
+      'Saisissez une valeur de {{min, number}} à {{max, number}}, de {{step, number}} en {{step, number}}',
+    reset: 'Rétablir les valeurs par défaut',
+    save: 'Enregistrer',
+    discardTitle: 'Quitter sans enregistrer les modifications\u00A0?',
+    discardMessage: 'Les règles maison restent inchangées.',
+  },
+  guide: {
+    title: 'Barème des points',
+    forThisGame: 'Pour cette partie',
+    forNextGame: 'Pour votre prochaine partie',
+    withHouseRules: '{{variant}} avec règles maison',
+    targetCaption: 'La première équipe à atteindre ce total gagne.',
+    minimumsFootnote:
+      'Les premières cartes étalées par une équipe doivent valoir au moins autant. Son total avant la manche fait foi.',
+    canastasFootnote: 'Une canasta réunit sept cartes de même rang. Ses cartes comptent en plus de la prime.',
+    threesNeedMeld: 'Les 3 rouges sont déduits si l’équipe n’a pas étalé.',
+    threesNeedCanasta: 'Les 3 rouges sont déduits si l’équipe n’a pas de canasta.',
+    threesByColor: 'Les 3 rouges et les 3 noirs se comptent séparément.',
+    cardValuesFootnote:
+      'Les cartes étalées s’ajoutent. Les cartes en main sont déduites, y compris celles du partenaire.',
+    penaltiesFootnote: 'Une équipe avec des 7, des as ou des jokers incomplets ne peut pas sortir.',
+    specialHandsFootnote:
+      'Une main spéciale termine la manche et y remplace tout le score de l’équipe. Les cartes montrées sont des exemples.',
+    signs: {
+      title: 'Ce qui compte',
+      melds: 'Étalées',
+      twoOrMore: '2 ou plus',
+      added: 'Plus',
+      subtracted: 'Moins',
+      notCounted: 'Non comptés',
+      row: 'Canastas\u00A0: {{canastas}}. Les 3\u00A0: {{threes}}. Cartes étalées\u00A0: {{melds}}.',
+    },
+    usualPenalties: 'Pénalités courantes',
+  },
+};
