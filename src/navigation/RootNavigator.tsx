@@ -25,6 +25,7 @@ import { TableViewScreen } from '../screens/tableView/TableViewScreen';
 import type { AppState } from '../store/AppState';
 import { selectEditableGame } from '../store/selectors';
 import { useAppStore } from '../store/StoreContext';
+import { IsSheetOpenContext } from '../ui/LightStatusBar';
 import { RADII } from '../ui/theme/metrics';
 import { useColors } from '../ui/theme/ThemeContext';
 import { createNavigationTheme } from './createNavigationTheme';
@@ -55,7 +56,16 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer theme={theme} initialState={initialState}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={({ state, descriptors, children }) => (
+          <IsSheetOpenContext
+            value={state.routes.some(({ key }) => descriptors[key]?.options.presentation === 'formSheet')}
+          >
+            {children}
+          </IsSheetOpenContext>
+        )}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="NewGame" component={NewGameScreen} />
         <Stack.Screen name="HandEntry" component={HandEntryScreen} options={{ gestureEnabled: false }} />

@@ -1,4 +1,4 @@
-import { Switch } from 'react-native';
+import { StyleSheet, Switch } from 'react-native';
 import { CARD_COLORS, type ColorName } from './theme/colors';
 import { useColors } from './theme/ThemeContext';
 
@@ -14,7 +14,9 @@ export function AppSwitch({ label, value, onChange, color = 'primary' }: AppSwit
   const colors = useColors();
   return (
     <Switch
-      aria-label={label}
+      // Unlike other components, `Switch` does not translate `aria-label` for the native side.
+      accessibilityLabel={label}
+      style={styles.switch}
       value={value}
       onValueChange={onChange}
       hitSlop={10}
@@ -23,3 +25,8 @@ export function AppSwitch({ label, value, onChange, color = 'primary' }: AppSwit
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Overrides the `flex-start` that React Native sets on iOS.
+  switch: { alignSelf: 'center' },
+});

@@ -1,7 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
+import { createContext, use, useState } from 'react';
 
-/** Makes the status bar readable on the brand gradient while the screen is focused. */
+export const IsSheetOpenContext = createContext(false);
+
+/** Makes the status bar readable on the brand gradient while the screen is focused or under a sheet. */
 export function LightStatusBar() {
-  return useIsFocused() ? <StatusBar style="light" /> : null;
+  const isFocused = useIsFocused();
+  const isSheetOpen = use(IsSheetOpenContext);
+  const [isScreenVisible, setIsScreenVisible] = useState(isFocused);
+  if (!isSheetOpen && isScreenVisible !== isFocused) setIsScreenVisible(isFocused);
+
+  return isScreenVisible ? <StatusBar style="light" /> : null;
 }

@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
   },
   texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  titles: { flexGrow: 1, flexBasis: '50%' },
 });

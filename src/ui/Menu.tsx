@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
@@ -29,7 +30,7 @@ export function MenuButton({ onPress }: { onPress: () => void }) {
 export function Menu({ items, onClose }: { items: readonly MenuItem[]; onClose: () => void }) {
   const { t } = useI18n();
   const top = useSafeAreaInsets().top + HEADER_HEIGHT;
-  useAndroidBackHandler(true, onClose);
+  useAndroidBackHandler(useIsFocused(), onClose);
 
   function selectItem(item: MenuItem) {
     onClose();

@@ -2,10 +2,10 @@ import { useWindowDimensions } from 'react-native';
 import { AppText } from './AppText';
 import { fitFontSize } from './fitFontSize';
 import type { ColorName } from './theme/colors';
-import { MAX_FONT_SCALE, TYPOGRAPHY } from './theme/typography';
+import { createDisplayStyle, MAX_FONT_SCALE, TYPOGRAPHY } from './theme/typography';
 
-/** The lowest ratio at which iOS does not clip Besley's digits. */
-const LINE_HEIGHT_RATIO = 1.22;
+/** The height that a number occupies, relative to its font size. */
+const HEIGHT_RATIO = 1.22;
 
 interface ScoreTextProps {
   /** A formatted number. */
@@ -28,13 +28,12 @@ export function ScoreText({
   const { fontScale } = useWindowDimensions();
   const scaledSize = isScalable ? size * Math.min(fontScale, MAX_FONT_SCALE) : size;
   const fontSize = fitFontSize(children, scaledSize, maxWidth);
-  const lineHeight = Math.ceil(Math.max(size, fontSize) * LINE_HEIGHT_RATIO);
+  const height = Math.ceil(Math.max(size, fontSize) * HEIGHT_RATIO);
   return (
     <AppText
-      variant="score"
       color={color}
       allowFontScaling={false}
-      style={{ fontSize, lineHeight, flexShrink: 0 }}
+      style={[createDisplayStyle(fontSize, height), { flexShrink: 0 }]}
     >
       {children}
     </AppText>

@@ -1,6 +1,6 @@
 import type { ComponentProps, PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
 import { CONTENT_COLUMN } from './theme/metrics';
 import { useColors } from './theme/ThemeContext';
@@ -9,6 +9,9 @@ import { useBottomPadding } from './useBottomPadding';
 
 /** The part of the underlying screen that stays visible above the tallest sheet. */
 const TOP_CLEARANCE = 24;
+
+/** An iPad centres a form sheet at a size of its own, which is smaller than the window. */
+const MAX_IPAD_HEIGHT = 600;
 
 type SheetProps = PropsWithChildren<{
   title: string;
@@ -20,11 +23,17 @@ type SheetProps = PropsWithChildren<{
   scrollViewProps?: ComponentProps<typeof ScrollView>;
 }>;
 
-/** The content of a form sheet route. The sheet fits its content, so nothing here may use `flex: 1`. */
-export function Sheet({ title, subtitle, action, footer, scrollViewProps, children }: SheetProps) {
+function SheetContent({
+  title,
+  subtitle,
+  action,
+  footer,
+  scrollViewProps,
+  children,
+  maxHeight,
+}: SheetProps & { maxHeight: number }) {
   const colors = useColors();
   const bottomPadding = useBottomPadding();
-  const maxHeight = useWindowDimensions().height - useSafeAreaInsets().top - TOP_CLEARANCE;
 
   return (
     <View
@@ -53,6 +62,21 @@ export function Sheet({ title, subtitle, action, footer, scrollViewProps, childr
       </ScrollView>
       {footer}
     </View>
+  );
+}
+
+/** The content of a form sheet route. The sheet fits its content, so nothing here may use `flex: 1`. */
+export function Sheet(props: SheetProps) {
+  const insets = useSafeAreaInsets();
+  const availableHeight = useWindowDimensions().height - insets.top - TOP_CLEARANCE;
+  if (Platform.OS !== 'ios') return <SheetContent {...props} maxHeight={availableHeight} />;
+
+  // iOS adds the bottom inset under the content by itself.
+  const maxHeight = Math.min(availableHeight - insets.bottom, Platform.isPad ? MAX_IPAD_HEIGHT : Infinity);
+  return (
+    <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>
+      <SheetContent {...props} maxHeight={maxHeight} />
+    </SafeAreaInsetsContext>
   );
 }
 

@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
   },
   option: {
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,

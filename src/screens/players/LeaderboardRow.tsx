@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: 8,
   },
-  nameColumn: { flexGrow: 1, flexShrink: 1 },
+  nameColumn: { flexGrow: 1, maxWidth: '100%' },
   hands: { marginBottom: 4 },
   winsColumn: { alignItems: 'flex-end' },
   winCount: { flexDirection: 'row', alignItems: 'baseline', gap: 4 },

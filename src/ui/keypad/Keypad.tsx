@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Delete from 'lucide-react-native/icons/delete';
@@ -75,7 +76,7 @@ export function Keypad({ operator, onPressKey, onNext, onHide, submitLabel, onSu
   const { t } = useI18n();
   const colors = useColors();
   const paddingBottom = useBottomPadding() - KEY_MARGIN;
-  useAndroidBackHandler(true, onHide);
+  useAndroidBackHandler(useIsFocused(), onHide);
 
   function renderDigitKeys(...digits: DigitKey[]) {
     return digits.map((digit) => (

@@ -4,16 +4,33 @@ interface TextVariantStyle {
   fontFamily: FontFamily;
   fontSize: number;
   lineHeight: number;
+  marginVertical?: number;
 }
 
 function createTextStyle(fontFamily: FontFamily, fontSize: number, lineHeight: number): TextVariantStyle {
   return { fontFamily, fontSize, lineHeight };
 }
 
+/** Besley's own line height. iOS does not centre a shorter line: it removes the difference from the top. */
+const NATURAL_LINE_RATIO = 1.68;
+
+/** The tightest line at which iOS still shows the accent of a Besley capital. For text that may wrap. */
+const WRAPPING_LINE_RATIO = 1.47;
+
+/** Returns Besley text whose line occupies `height` in the layout. Negative margins absorb the excess. */
+export function createDisplayStyle(
+  fontSize: number,
+  height: number,
+  lineRatio = NATURAL_LINE_RATIO,
+): TextVariantStyle {
+  const lineHeight = Math.ceil(fontSize * lineRatio);
+  return { fontFamily: 'Besley-Bold', fontSize, lineHeight, marginVertical: (height - lineHeight) / 2 };
+}
+
 export const TYPOGRAPHY = {
-  largeTitle: createTextStyle('Besley-Bold', 32, 44),
-  title: createTextStyle('Besley-Bold', 24, 34),
-  score: createTextStyle('Besley-Bold', 21, 28),
+  largeTitle: createDisplayStyle(32, 44, WRAPPING_LINE_RATIO),
+  title: createDisplayStyle(24, 34, WRAPPING_LINE_RATIO),
+  score: createDisplayStyle(21, 28, WRAPPING_LINE_RATIO),
   heading: createTextStyle('Figtree-Bold', 17, 22),
   bodyStrong: createTextStyle('Figtree-SemiBold', 17, 22),
   body: createTextStyle('Figtree-Medium', 17, 22),

@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     columnGap: 12,
     rowGap: 4,
   },
-  description: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  description: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 12 },
   faces: { flexDirection: 'row', gap: 2 },
   texts: { flex: 1 },
 });
