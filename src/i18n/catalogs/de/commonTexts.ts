@@ -27,7 +27,7 @@ export const commonTexts: Translation<typeof englishTexts> = {
     handCount_one: '{{count, number}} Runde',
     handCount_other: '{{count, number}} Runden',
   },
-  tabs: { play: 'Spielen', history: 'Verlauf', players: 'Spieler', settings: 'Einstellungen' },
+  tabs: { play: 'Spielen', history: 'Verlauf', players: 'Spieler', settings: 'Optionen' },
   controls: {
     increase: 'Erhöhen: {{label}}',
     decrease: 'Verringern: {{label}}',

@@ -4,7 +4,7 @@ import type { Translation } from '../Translation';
 export const gameTexts: Translation<typeof englishTexts> = {
   play: {
     emptyTitle: 'Füge zum Start vier Spieler hinzu',
-    emptyMessage: 'Die Namen bleiben auf diesem Handy.\nKein Konto, keine Werbung.',
+    emptyMessage: 'Namen bleiben auf dem Handy.\nKein Konto, keine Werbung.',
     missingPlayers_one: 'Noch ein Spieler, dann kannst du geben.',
     missingPlayers_other: 'Noch {{count, number}} Spieler, dann kannst du geben.',
     addPlayers: 'Spieler hinzufügen',
@@ -61,7 +61,7 @@ export const gameTexts: Translation<typeof englishTexts> = {
     handSummary: 'Runde {{number, number}}: {{firstTeam}} {{firstScore}}, {{secondTeam}} {{secondScore}}',
     editHint: 'Bearbeitet die Runde',
     showDetails: 'Details zu Runde {{number, number}}',
-    wentOut: 'Ausgemacht',
+    wentOut: 'Aus',
     wentOutConcealed: 'Verdeckt aus',
     fromPaper: 'Vom Zettel',
     tableView: 'Tischansicht',
@@ -86,8 +86,8 @@ export const gameTexts: Translation<typeof englishTexts> = {
   result: {
     winner: 'Sieger',
     winnerIs: 'Sieger: {{team}}',
-    margin_one: '{{players}}, mit {{points, number}} Vorsprung nach {{count, number}} Runde',
-    margin_other: '{{players}}, mit {{points, number}} Vorsprung nach {{count, number}} Runden',
+    margin_one: '{{players}}, mit {{points, number}} Vorsprung nach {{count, number}}\u00A0Runde',
+    margin_other: '{{players}}, mit {{points, number}} Vorsprung nach {{count, number}}\u00A0Runden',
     dreamHand: 'Mit einem Traumblatt gewonnen',
     tally: 'Bilanz dieser Paare',
     tallySummary:

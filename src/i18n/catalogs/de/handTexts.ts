@@ -73,7 +73,7 @@ export const handTexts: Translation<typeof englishTexts> = {
     no: 'Nein',
   },
   handDetails: {
-    sameMinimum: '{{dealer}} hat gegeben · Erstmeldung für beide Teams: {{minimum, number}}',
+    sameMinimum: '{{dealer}} hat gegeben · Erstmeldung je\u00A0{{minimum, number}}',
     differentMinimums:
       '{{dealer}} hat gegeben · Erstmeldung: {{firstTeam}} {{firstMinimum, number}}, {{secondTeam}} {{secondMinimum, number}}',
     handScore: 'Diese Runde',
@@ -109,7 +109,7 @@ export const handTexts: Translation<typeof englishTexts> = {
     jokers: 'Joker',
     twos: 'Zweier',
     aces: 'Asse',
-    highCards: 'König bis 8',
+    highCards: 'K bis 8',
     lowCards: '7 bis 4',
     blackThrees: 'Schwarze Dreier',
     threes: 'Dreier',

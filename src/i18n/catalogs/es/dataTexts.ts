@@ -5,7 +5,7 @@ export const dataTexts: Translation<typeof englishTexts> = {
   backup: {
     sectionTitle: 'Tus datos',
     footnote: 'Para cambiar de teléfono, crea aquí una copia, envíate el archivo y restáuralo allí.',
-    create: 'Crear copia de seguridad',
+    create: 'Crear una copia',
     creating: 'Creando el archivo…',
     neverCreated: 'Aún no hay ninguna copia',
     lastCreated: 'Última copia: {{date}}',

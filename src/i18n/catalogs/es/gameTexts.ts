@@ -4,7 +4,7 @@ import type { Translation } from '../Translation';
 export const gameTexts: Translation<typeof englishTexts> = {
   play: {
     emptyTitle: 'Añade cuatro jugadores para empezar',
-    emptyMessage: 'Los nombres se quedan en tu teléfono.\nSin cuenta ni anuncios.',
+    emptyMessage: 'Todo se queda en tu teléfono.\nSin cuenta ni anuncios.',
     missingPlayers_one: 'Un jugador más y podrás repartir.',
     missingPlayers_other: '{{count, number}} jugadores más y podrás repartir.',
     addPlayers: 'Añadir jugadores',
@@ -48,7 +48,7 @@ export const gameTexts: Translation<typeof englishTexts> = {
     teamTotal: '{{team}}: {{total, number}}',
     toWin: 'faltan {{points, number}}',
     targetReached: 'Meta alcanzada',
-    opensWith: 'Abre con',
+    opensWith: 'Mínimo',
     teamOpensWith: '{{team}}: mínimo para abrir {{minimum, number}}',
     lead: '{{team}}: {{points, number}} de ventaja',
     level: 'Empate',
@@ -86,8 +86,8 @@ export const gameTexts: Translation<typeof englishTexts> = {
   result: {
     winner: 'Ganadores',
     winnerIs: 'Ganadores: {{team}}',
-    margin_one: '{{players}}, por {{points, number}} en {{count, number}} mano',
-    margin_other: '{{players}}, por {{points, number}} en {{count, number}} manos',
+    margin_one: '{{players}}, por {{points, number}} en {{count, number}}\u00A0mano',
+    margin_other: '{{players}}, por {{points, number}} en {{count, number}}\u00A0manos',
     dreamHand: 'Victoria con una jugada soñada',
     tally: 'Partidas entre estas parejas',
     tallySummary:

@@ -71,7 +71,7 @@ export const handTexts: Translation<typeof englishTexts> = {
     no: 'No',
   },
   handDetails: {
-    sameMinimum: 'Repartió {{dealer}} · ambos equipos abrían con {{minimum, number}}',
+    sameMinimum: 'Repartió {{dealer}} · mínimo para abrir:\u00A0{{minimum, number}}',
     differentMinimums:
       'Repartió {{dealer}} · mínimo para abrir: {{firstTeam}} {{firstMinimum, number}}, {{secondTeam}} {{secondMinimum, number}}',
     handScore: 'Esta mano',
@@ -112,7 +112,7 @@ export const handTexts: Translation<typeof englishTexts> = {
     blackThrees: 'Treses negros',
     threes: 'Treses',
   },
-  wildCanastaTypes: { mixed: '1–3 jokers', allJokers: 'Los 4 jokers', allTwos: 'Solo doses' },
+  wildCanastaTypes: { mixed: '1–3 jokers', allJokers: '4 jokers', allTwos: 'Solo doses' },
   specialHands: {
     wildPairs: { name: 'Pares con comodines', cards: 'Siete pares con ases, sietes y un par de comodines' },
     pairs: { name: 'Pares', cards: 'Siete pares, sin comodines' },

@@ -23,8 +23,8 @@ export const dataTexts: Translation<typeof englishTexts> = {
       'Elles n’ont pas pu être lues et restent sur ce téléphone. Tout le reste est dans le fichier.',
   },
   csv: {
-    export: 'Exporter les manches en CSV',
-    subtitle: '{{group}}, pour un tableur',
+    export: 'Exporter en CSV',
+    subtitle: '{{group}}, toutes les manches',
     failed: 'Export impossible',
     noHands: 'Aucune manche à exporter',
     noHandsMessage: 'Notez d’abord une manche dans «\u00A0{{group}}\u00A0».',

@@ -48,7 +48,7 @@ export const gameTexts: Translation<typeof englishTexts> = {
     teamTotal: '{{team}}\u00A0: {{total, number}}',
     toWin: 'encore {{points, number}}',
     targetReached: 'Objectif atteint',
-    opensWith: 'Ouverture',
+    opensWith: 'Ouvre à',
     teamOpensWith: '{{team}}\u00A0: minimum d’ouverture {{minimum, number}}',
     lead: '{{team}}\u00A0: {{points, number}} d’avance',
     level: 'Égalité',
@@ -87,8 +87,8 @@ export const gameTexts: Translation<typeof englishTexts> = {
   result: {
     winner: 'Vainqueurs',
     winnerIs: 'Vainqueurs\u00A0: {{team}}',
-    margin_one: '{{players}}, avec {{points, number}} d’avance en {{count, number}} manche',
-    margin_other: '{{players}}, avec {{points, number}} d’avance en {{count, number}} manches',
+    margin_one: '{{players}}, avec {{points, number}} d’avance en {{count, number}}\u00A0manche',
+    margin_other: '{{players}}, avec {{points, number}} d’avance en {{count, number}}\u00A0manches',
     dreamHand: 'Victoire avec une main de rêve',
     tally: 'Parties entre ces équipes',
     tallySummary:

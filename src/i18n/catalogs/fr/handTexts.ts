@@ -72,7 +72,7 @@ export const handTexts: Translation<typeof englishTexts> = {
     no: 'Non',
   },
   handDetails: {
-    sameMinimum: '{{dealer}} a distribué · ouverture à {{minimum, number}} pour les deux équipes',
+    sameMinimum: '{{dealer}} a distribué · ouverture à\u00A0{{minimum, number}}',
     differentMinimums:
       '{{dealer}} a distribué · ouverture\u00A0: {{firstTeam}} {{firstMinimum, number}}, {{secondTeam}} {{secondMinimum, number}}',
     handScore: 'Cette manche',
@@ -108,12 +108,12 @@ export const handTexts: Translation<typeof englishTexts> = {
     jokers: 'Jokers',
     twos: 'Les 2',
     aces: 'As',
-    highCards: 'Du roi au 8',
+    highCards: 'Du R au 8',
     lowCards: 'Du 7 au 4',
     blackThrees: '3 noirs',
     threes: 'Les 3',
   },
-  wildCanastaTypes: { mixed: '1 à 3 jokers', allJokers: 'Les 4 jokers', allTwos: 'Que des 2' },
+  wildCanastaTypes: { mixed: '1 à 3 jokers', allJokers: '4 jokers', allTwos: 'Que des 2' },
   specialHands: {
     wildPairs: {
       name: 'Paires à jokers',

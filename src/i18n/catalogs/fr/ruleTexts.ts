@@ -22,7 +22,7 @@ export const ruleTexts: Translation<typeof englishTexts> = {
     withoutWildCards: 'Sans 2 ni joker',
     withWildCards: 'Avec des 2 ou des jokers',
     onlyWildCards: 'Que des 2 et des jokers',
-    redThree: 'Chaque 3 rouge',
+    redThree: 'Chaque 3\u00A0rouge',
     allFourRedThrees: 'Les quatre 3\u00A0rouges',
     threesOfOneColor: {
       one: 'Un d’une couleur',

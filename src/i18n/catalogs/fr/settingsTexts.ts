@@ -19,7 +19,10 @@ export const settingsTexts: Translation<typeof englishTexts> = {
     benefits: {
       groups: { title: 'Groupes illimités', description: 'Famille, club, vacances\u00A0: chacun le sien' },
       houseRules: { title: 'Règles maison', description: 'Votre objectif et chaque prime' },
-      modernAmerican: { title: 'Modern American', description: 'Canastas et mains spéciales, barème des 3' },
+      modernAmerican: {
+        title: 'Modern American',
+        description: 'Canastas et mains spéciales, barème\u00A0des\u00A03',
+      },
       statistics: {
         title: 'Classement et statistiques',
         description: 'Victoires, canastas et meilleures manches',

@@ -23,8 +23,8 @@ export const dataTexts: Translation<typeof englishTexts> = {
       'Ze konden niet worden gelezen en blijven op deze telefoon. Al het andere staat in het bestand.',
   },
   csv: {
-    export: 'Rondes exporteren als CSV',
-    subtitle: '{{group}}, voor een spreadsheet',
+    export: 'Exporteren als CSV',
+    subtitle: '{{group}}, alle rondes',
     failed: 'Exporteren mislukt',
     noHands: 'Nog geen rondes om te exporteren',
     noHandsMessage: 'Noteer eerst een ronde in ‘{{group}}’.',

@@ -61,7 +61,7 @@ export const gameTexts: Translation<typeof englishTexts> = {
     handSummary: 'Ronde {{number, number}}: {{firstTeam}} {{firstScore}}, {{secondTeam}} {{secondScore}}',
     editHint: 'Bewerkt de ronde',
     showDetails: 'Details van ronde {{number, number}}',
-    wentOut: 'Uitgegaan',
+    wentOut: 'Uit',
     wentOutConcealed: 'Verborgen uit',
     fromPaper: 'Van papier',
     tableView: 'Tafelweergave',
@@ -86,8 +86,8 @@ export const gameTexts: Translation<typeof englishTexts> = {
   result: {
     winner: 'Winnaar',
     winnerIs: 'Winnaar: {{team}}',
-    margin_one: '{{players}}, met {{points, number}} voorsprong na {{count, number}} ronde',
-    margin_other: '{{players}}, met {{points, number}} voorsprong na {{count, number}} rondes',
+    margin_one: '{{players}}, met {{points, number}} voorsprong na {{count, number}}\u00A0ronde',
+    margin_other: '{{players}}, met {{points, number}} voorsprong na {{count, number}}\u00A0rondes',
     dreamHand: 'Gewonnen met een droomhand',
     tally: 'Onderlinge stand',
     tallySummary:

@@ -40,7 +40,7 @@ export const handTexts: Translation<typeof englishTexts> = {
   },
   handWarnings: {
     meldedLabel: 'Uitgelegd · canastakaarten tellen mee',
-    meldedBelowCanastas: 'minstens {{points, number}}',
+    meldedBelowCanastas: 'min. {{points, number}}',
     aboveDeckTotal: 'Alle kaarten samen zijn maar {{points, number}} waard',
   },
   cardCounter: {
@@ -71,7 +71,7 @@ export const handTexts: Translation<typeof englishTexts> = {
     no: 'Nee',
   },
   handDetails: {
-    sameMinimum: '{{dealer}} gaf · eerste uitleg voor beide teams: {{minimum, number}}',
+    sameMinimum: '{{dealer}} gaf · eerste uitleg voor beide teams:\u00A0{{minimum, number}}',
     differentMinimums:
       '{{dealer}} gaf · eerste uitleg: {{firstTeam}} {{firstMinimum, number}}, {{secondTeam}} {{secondMinimum, number}}',
     handScore: 'Deze ronde',
@@ -107,7 +107,7 @@ export const handTexts: Translation<typeof englishTexts> = {
     jokers: 'Jokers',
     twos: 'Tweeën',
     aces: 'Azen',
-    highCards: 'Heer t/m 8',
+    highCards: 'H t/m 8',
     lowCards: '7 t/m 4',
     blackThrees: 'Zwarte drieën',
     threes: 'Drieën',
