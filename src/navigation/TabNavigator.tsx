@@ -63,7 +63,13 @@ export function TabNavigator() {
         tabBarInactiveTintColor: colors.textMuted,
         tabBarLabelPosition: 'below-icon',
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: { ...TYPOGRAPHY.caption, fontSize: 12, lineHeight: 15 },
+        tabBarLabelStyle: {
+          ...TYPOGRAPHY.caption,
+          fontSize: 12,
+          lineHeight: 15,
+          maxWidth: '120%',
+          marginHorizontal: -5,
+        },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >

@@ -10,7 +10,7 @@ import { useBottomPadding } from './useBottomPadding';
 /** The part of the underlying screen that stays visible above the tallest sheet. */
 const TOP_CLEARANCE = 24;
 
-/** An iPad centres a form sheet at a size of its own, which is smaller than the window. */
+/** An iPad centres a form sheet at a size of its own, which is smaller than the screen. */
 const MAX_IPAD_HEIGHT = 600;
 
 type SheetProps = PropsWithChildren<{

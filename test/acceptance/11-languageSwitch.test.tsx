@@ -15,7 +15,7 @@ describe('choosing German in Settings', () => {
 
     await chooseGerman();
 
-    expect(await screen.findByRole('heading', { name: 'Optionen' })).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: 'Einstellungen' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Sprache, Deutsch' })).toBeOnTheScreen();
   });
 
@@ -43,7 +43,7 @@ describe('choosing German in Settings', () => {
 
     await act(async () => setDeviceLocales('fr-FR'));
 
-    expect(await screen.findByRole('heading', { name: 'Optionen' })).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: 'Einstellungen' })).toBeOnTheScreen();
   });
 });
 

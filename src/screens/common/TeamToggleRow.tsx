@@ -8,16 +8,26 @@ import { TeamColumns } from '../../ui/TeamColumns';
 
 interface TeamToggleRowProps extends Pick<ComponentProps<typeof FormRow>, 'label' | 'cardFace'> {
   game: Game;
+  /** Replaces `label` on screen, where a heading gives the context. */
+  shortLabel?: string;
   points: number;
   values: Pair<boolean>;
   onChange: (teamIndex: TeamIndex, value: boolean) => void;
 }
 
 /** A No or Yes choice per team for something worth `points`. */
-export function TeamToggleRow({ game, label, cardFace, points, values, onChange }: TeamToggleRowProps) {
+export function TeamToggleRow({
+  game,
+  label,
+  shortLabel = label,
+  cardFace,
+  points,
+  values,
+  onChange,
+}: TeamToggleRowProps) {
   const { t } = useI18n();
   return (
-    <FormRow label={t('handEntry.valuedLabel', { label, points })} cardFace={cardFace}>
+    <FormRow label={t('handEntry.valuedLabel', { label: shortLabel, points })} cardFace={cardFace}>
       <TeamColumns>
         {(teamIndex) => {
           const controlName = t('controls.teamField', { team: game.teams[teamIndex].name, field: label });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Game } from '../../domain/game';
 import { calculateTotals } from '../../domain/gameTotals';
 import { getOpeningMinimum } from '../../domain/getOpeningMinimum';
@@ -15,6 +15,9 @@ import { useColumnWidth } from '../../ui/useContentWidth';
 import { usePlayerNames } from '../common/usePlayerNames';
 
 const COLUMN_PADDING = 4;
+const LETTER_WIDTH = 7.8;
+const MINIMUM_WIDTH = 42;
+const PILL_SPACING = 30;
 
 interface TeamProps {
   game: Game;
@@ -59,6 +62,11 @@ export function TeamOutlook({ game, teamIndex }: TeamProps) {
   const total = calculateTotals(game)[teamIndex];
   const missingPoints = game.rulesSnapshot.target - total;
   const minimum = getOpeningMinimum(total, game.rulesSnapshot);
+  const label = t('scoreboard.opensWith');
+  // The estimate ignores the digit count of `minimum`, so both teams' pills have the same layout.
+  const singleLineWidth =
+    (label.length * LETTER_WIDTH + MINIMUM_WIDTH) * useWindowDimensions().fontScale + PILL_SPACING;
+  const isSingleLine = singleLineWidth <= useColumnWidth() - 2 * COLUMN_PADDING;
 
   return (
     <View style={styles.outlook}>
@@ -68,9 +76,9 @@ export function TeamOutlook({ game, teamIndex }: TeamProps) {
       <View
         accessible
         aria-label={t('scoreboard.teamOpensWith', { team: game.teams[teamIndex].name, minimum })}
-        style={[styles.minimum, { backgroundColor: colors.surfaceMuted }]}
+        style={[styles.minimum, isSingleLine && styles.singleLine, { backgroundColor: colors.surfaceMuted }]}
       >
-        <AppText variant="secondaryStrong">{t('scoreboard.opensWith')}</AppText>
+        <AppText variant="secondaryStrong">{label}</AppText>
         <ScoreText size={22} color={TEAM_COLOR_NAMES[teamIndex]}>
           {formatNumber(minimum)}
         </ScoreText>
@@ -92,12 +100,10 @@ const styles = StyleSheet.create({
   },
   minimum: {
     alignSelf: 'flex-start',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: 6,
     paddingHorizontal: 12,
     paddingVertical: 9,
     borderRadius: RADII.card + 3,
   },
+  singleLine: { flexDirection: 'row', gap: 6 },
 });

@@ -1,6 +1,7 @@
 import { mapPair } from '../../domain/pair';
 import { useI18n } from '../../i18n/I18nContext';
 import type { ScreenProps } from '../../navigation/routes';
+import { AppText } from '../../ui/AppText';
 import { CANASTA_FACES } from '../../ui/cards/MiniCard';
 import { Sheet } from '../../ui/Sheet';
 import { DoneFooter } from '../common/DoneFooter';
@@ -30,6 +31,9 @@ export function SpecialCanastasSheet({ route }: ScreenProps<'SpecialCanastas'>) 
           onChange={(teamIndex, isComplete) => changeEntry(teamIndex, { [field]: isComplete ? 1 : 0 })}
         />
       ))}
+      <AppText role="heading" variant="label" align="center">
+        {t('specials.wildCanasta')}
+      </AppText>
       {(['mixed', 'allJokers', 'allTwos'] as const).map((type) => (
         <TeamToggleRow
           key={type}
@@ -38,6 +42,7 @@ export function SpecialCanastasSheet({ route }: ScreenProps<'SpecialCanastas'>) 
             label: t('specials.wildCanasta'),
             option: t(`wildCanastaTypes.${type}`),
           })}
+          shortLabel={t(`wildCanastaTypes.${type}`)}
           cardFace={CANASTA_FACES.wild}
           points={rules.wildCanastas[type]}
           values={mapPair(entries, (entry) => entry.wildCanastaType === type)}

@@ -5,7 +5,7 @@ import { RADII } from '../../ui/theme/metrics';
 import { useColors } from '../../ui/theme/ThemeContext';
 import { useNextDealerText } from '../common/useNextDealerText';
 
-/** Like `TableHalf`, sized by the window. */
+/** Like `TableHalf`, sized by the screen height. */
 export function DealerPill({ game }: { game: Game }) {
   const colors = useColors();
   const fontSize = useWindowDimensions().height * 0.025;

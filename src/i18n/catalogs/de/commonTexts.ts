@@ -27,7 +27,7 @@ export const commonTexts: Translation<typeof englishTexts> = {
     handCount_one: '{{count, number}} Runde',
     handCount_other: '{{count, number}} Runden',
   },
-  tabs: { play: 'Spielen', history: 'Verlauf', players: 'Spieler', settings: 'Optionen' },
+  tabs: { play: 'Spielen', history: 'Verlauf', players: 'Spieler', settings: 'Einstellungen' },
   controls: {
     increase: 'Erhöhen: {{label}}',
     decrease: 'Verringern: {{label}}',

@@ -134,7 +134,7 @@ export const dataTexts: Translation<typeof englishTexts> = {
     interruptedMessage:
       'Keine Partie wurde gelöscht. Prüfe den freien Speicher auf diesem Handy und versuch es noch einmal, um den Rest hinzuzufügen.',
     interruptedAtLaunchMessage:
-      'Deine Gruppen und Spieler sind wieder da, aber einige Partien fehlen. Prüfe den freien Speicher auf diesem Handy und spiel die Datei in den Optionen noch einmal ein.',
+      'Deine Gruppen und Spieler sind wieder da, aber einige Partien fehlen. Prüfe den freien Speicher auf diesem Handy und spiel die Datei in den Einstellungen noch einmal ein.',
   },
   launch: {
     readFailedTitle: 'Deine Partien lassen sich nicht öffnen',
@@ -145,7 +145,7 @@ export const dataTexts: Translation<typeof englishTexts> = {
     startOver: 'Neu anfangen',
     startOverTitle: 'Neu anfangen?',
     startOverMessage:
-      'Du beginnst ohne Spieler und ohne Verlauf. Die alten Daten bleiben auf diesem Handy, und in den Optionen kannst du weiterhin ein Backup einspielen.',
+      'Du beginnst ohne Spieler und ohne Verlauf. Die alten Daten bleiben auf diesem Handy, und in den Einstellungen kannst du weiterhin ein Backup einspielen.',
     newerFormatTitle: 'Aktualisiere die App, um fortzufahren',
     newerFormatMessage:
       'Deine Partien wurden mit einer neueren Version von Canasta Score Keeper gespeichert. Sie sind sicher und lassen sich wieder öffnen, sobald du die App im Store aktualisierst.',
