@@ -14,11 +14,10 @@ import './sheet.css';
 export async function createBrowserServices(): Promise<Services> {
   await LoadSkiaWeb({ locateFile: () => Asset.fromModule(canvasKitAssetId).uri });
   const queryParameters = Object.fromEntries(new URLSearchParams(location.search));
-  return {
-    ...(await createDevelopmentServices(queryParameters)),
+  return createDevelopmentServices(queryParameters, {
     device: browserDeviceService,
     dialogs: browserDialogService,
     files: browserFileService,
     fonts: browserFontService,
-  };
+  });
 }

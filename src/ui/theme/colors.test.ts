@@ -4,6 +4,7 @@ const MIN_CONTRAST_RATIO = 4.5;
 const CONTENT_COLOR_NAMES = ['text', 'textMuted', 'primary', 'teamA', 'teamB', 'danger'];
 const TEXT_COLOR_NAMES_BY_BACKGROUND = {
   background: CONTENT_COLOR_NAMES,
+  sheetBackground: CONTENT_COLOR_NAMES,
   surface: CONTENT_COLOR_NAMES,
   surfaceMuted: CONTENT_COLOR_NAMES,
   teamATint: ['text', 'textMuted', 'teamA', 'danger'],

@@ -1,0 +1,67 @@
+import type { Scenario } from '../Scenario';
+import { getFieldName, getHandRowName } from './names';
+import { createTeamSteps, typeDigits } from './steps';
+
+/** The tasks whose actions test/actionCount.test.tsx counts. A scroll would be one more action. */
+export const COUNTED_TASK_SCENARIOS: Scenario[] = [
+  {
+    name: 'task-reference-hand',
+    options: { data: 'sample' },
+    forbidsScrolling: true,
+    async run(app, t) {
+      const aces = createTeamSteps(app, t, 'Aces');
+      const jokers = createTeamSteps(app, t, 'Jokers');
+      await app.tap(t('scoreboard.addHand'));
+      await aces.goOut();
+      await app.checkNoScroll(getFieldName(t, 'Aces', 'partnerHandPoints'));
+      await aces.increaseCount('naturalCanastas', 2);
+      await aces.increaseCount('mixedCanastas');
+      await jokers.increaseCount('mixedCanastas');
+      await aces.selectOption('redThrees', '2');
+      await jokers.selectOption('redThrees', '1');
+      await aces.enterPoints('meldedPoints', 285);
+      for (const points of [140, 65]) {
+        await app.tap(t('keypad.next'));
+        await typeDigits(app, points);
+      }
+      await app.capture(
+        'hand-entry-reference',
+        t('handEntry.liveTotal', { team: 'Jokers', score: '+475', total: 2085 }),
+      );
+      await app.tap(t('handEntry.save'));
+      await app.waitForText(t('scoreboard.teamTotal', { team: 'Aces', total: 5505 }));
+    },
+  },
+  {
+    name: 'task-correction',
+    options: { data: 'sample' },
+    forbidsScrolling: true,
+    async run(app, t) {
+      await app.tap(getHandRowName(t, 1));
+      await app.capture('hand-entry-edit', t('scoreboard.deleteHand'));
+      await createTeamSteps(app, t, 'Aces').enterPoints('meldedPoints', 315);
+      await app.tap(t('handEntry.save'));
+      await app.capture('undo-after-edit', t('undo.edited', { number: 1 }));
+    },
+  },
+  {
+    name: 'task-first-launch',
+    options: { data: 'empty' },
+    forbidsScrolling: true,
+    async run(app, t) {
+      await app.tap(t('play.addPlayers'));
+      await app.capture('players-empty', t('players.emptyTitle'));
+      for (const [index, name] of ['Ann', 'Ben', 'Cara', 'Dan'].entries()) {
+        await app.checkNoScroll(t('players.nameLabel'), 'textbox');
+        await app.submitText(name);
+        await app.waitForText(t('players.playerCount', { count: index + 1 }));
+        if (index === 1) await app.capture('players-two', name);
+      }
+      await app.capture('players-four', t('players.startGame'));
+      await app.tap(t('players.startGame'));
+      await app.capture('new-game-preselected', t('newGame.start'));
+      await app.tap(t('newGame.start'));
+      await app.capture('scoreboard-empty', t('scoreboard.emptyTitle'));
+    },
+  },
+];
