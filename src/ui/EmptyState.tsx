@@ -9,7 +9,7 @@ export function EmptyState({ illustration, title, message, children }: EmptyStat
   return (
     <View style={styles.container}>
       {illustration}
-      <AppText role="heading" variant="title" align="center">
+      <AppText role="heading" variant="title" align="center" style={styles.title}>
         {title}
       </AppText>
       <AppText color="textMuted" align="center" style={styles.message}>
@@ -22,6 +22,7 @@ export function EmptyState({ illustration, title, message, children }: EmptyStat
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 12, paddingBottom: 32 },
+  title: { maxWidth: 340 },
   message: { maxWidth: 320 },
   actions: { width: '100%', maxWidth: 300, gap: 8, marginTop: 12 },
 });

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
-import { MIN_TOUCH_SIZE, RADII } from './theme/metrics';
+import { RADII } from './theme/metrics';
 import { useColors } from './theme/ThemeContext';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
@@ -46,6 +46,6 @@ export function Notice({ tone, message, action }: NoticeProps) {
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: 8, padding: 12, borderRadius: RADII.control },
   content: { flex: 1 },
-  action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', marginTop: -4, marginBottom: -12 },
+  action: { paddingVertical: 12, marginTop: -4, marginBottom: -12 },
   actionLabel: { textDecorationLine: 'underline' },
 });

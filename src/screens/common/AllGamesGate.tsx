@@ -1,4 +1,5 @@
 import DatabaseZap from 'lucide-react-native/icons/database-zap';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { PropsWithChildren } from 'react';
 import { useI18n } from '../../i18n/I18nContext';
 import { useActions, useAppState } from '../../store/StoreContext';
@@ -25,7 +26,7 @@ export function AllGamesGate({ children }: PropsWithChildren) {
           title={t('errors.gamesNotLoaded')}
           message={t('errors.gamesNotLoadedMessage')}
         >
-          <Button label={t('common.retry')} onPress={() => void waitUntilGamesLoaded()} />
+          <Button label={t('common.retry')} icon={RotateCw} onPress={() => void waitUntilGamesLoaded()} />
         </EmptyState>
       );
   }

@@ -12,6 +12,7 @@ export function FieldIssues({ fields }: { fields: readonly TeamHandField[] }) {
   const { t } = useI18n();
   const form = useHandForm();
   const issues = useHandFormState((state) => state.issues) ?? [];
+  const rejectionCount = useHandFormState((state) => state.rejectionCount);
   const issuesByMessage = new Map(
     issues
       .filter((issue) => fields.includes(issue.field))
@@ -28,7 +29,7 @@ export function FieldIssues({ fields }: { fields: readonly TeamHandField[] }) {
   }
 
   return [...issuesByMessage].map(([message, issue]) => (
-    <View key={message} style={styles.issue}>
+    <View key={`${rejectionCount}/${message}`} style={styles.issue}>
       <Notice tone="error" message={message} action={getRepairAction(issue)} />
     </View>
   ));

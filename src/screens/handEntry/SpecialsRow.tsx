@@ -31,12 +31,14 @@ const SHEETS_BY_LINE_KIND: Partial<Record<ScoreLineKind, SpecialSheet>> = {
   specialHand: 'SpecialHand',
 };
 
-const VALIDATED_FIELDS: TeamHandField[] = [
-  'specialHand',
-  'hasIncompleteSevens',
-  'hasIncompleteAces',
-  'hasIncompleteWilds',
-];
+const VALIDATED_FIELDS_BY_LINE_KIND: Partial<Record<ScoreLineKind, TeamHandField[]>> = {
+  incompleteSevens: ['hasIncompleteSevens'],
+  incompleteAces: ['hasIncompleteAces'],
+  incompleteWilds: ['hasIncompleteWilds'],
+  specialHand: ['specialHand'],
+};
+
+const VALIDATED_FIELDS = Object.values(VALIDATED_FIELDS_BY_LINE_KIND).flat();
 
 function useOpenSheet(): (sheet: SpecialSheet, teamIndex: TeamIndex) => void {
   const navigation = useAppNavigation();
@@ -81,7 +83,8 @@ function SpecialChip({ teamIndex, sheet, label, line }: SpecialChipProps) {
   const colors = useColors();
   const openSheet = useOpenSheet();
   const { tint } = getTeamColors(colors, teamIndex);
-  const borderColor = useHasIssue(teamIndex, VALIDATED_FIELDS) ? colors.danger : tint;
+  const hasError = useHasIssue(teamIndex, VALIDATED_FIELDS_BY_LINE_KIND[line.kind] ?? []);
+  const borderColor = hasError ? colors.danger : tint;
   const points = formatSignedNumber(line.points);
 
   return (

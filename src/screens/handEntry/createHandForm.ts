@@ -29,6 +29,8 @@ export interface HandFormState {
   focus: Focus | null;
   /** Null until the first Save, then updated with every change. */
   issues: HandIssue[] | null;
+  /** Counts the rejected saves, so that each one announces the errors again. */
+  rejectionCount: number;
   /** The topmost row with one of these fields is scrolled into view. */
   revealedFields: readonly TeamHandField[];
 }
@@ -75,6 +77,7 @@ export function createHandForm(appStore: AppStore, game: Game): HandForm {
     draft: requireDraft(appStore.getState(), game.id),
     focus: null,
     issues: null,
+    rejectionCount: 0,
     revealedFields: NO_FIELDS,
   }));
 
@@ -110,7 +113,12 @@ export function createHandForm(appStore: AppStore, game: Game): HandForm {
     subscribeToDraft: () => appStore.subscribe((state) => applyDraft(state.draftsByGameId[game.id])),
     getEntry: (teamIndex) => store.getState().draft.entries[teamIndex],
     showIssues: (issues) =>
-      store.setState({ issues, focus: null, revealedFields: issues.map((issue) => issue.field) }),
+      store.setState(({ rejectionCount }) => ({
+        issues,
+        rejectionCount: rejectionCount + 1,
+        focus: null,
+        revealedFields: issues.map((issue) => issue.field),
+      })),
 
     focusNextField() {
       const { focus, draft } = store.getState();

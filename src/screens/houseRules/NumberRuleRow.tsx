@@ -38,6 +38,7 @@ export function NumberRuleRow({ field, sectionTitle, editor }: NumberRuleRowProp
   if (editor.isLocked) return <RuleValueRow {...description} value={value} />;
 
   const hasError = form.invalidPaths.includes(path) && !isFocused;
+  const validBackground = isChanged ? colors.teamBTint : colors.background;
 
   function handleFocus() {
     setIsFocused(true);
@@ -60,7 +61,7 @@ export function NumberRuleRow({ field, sectionTitle, editor }: NumberRuleRowProp
       <ControlFrame
         hasError={hasError}
         focusColor={isFocused ? colors.primary : undefined}
-        style={{ width, backgroundColor: isChanged ? colors.teamBTint : colors.background }}
+        style={{ width, backgroundColor: hasError ? colors.dangerTint : validBackground }}
       >
         <BareTextInput
           aria-label={[sectionTitle, label, hint].filter(Boolean).join(', ')}

@@ -2,6 +2,7 @@ import Shuffle from 'lucide-react-native/icons/shuffle';
 import { useRef, useState, type ComponentRef } from 'react';
 import { Keyboard, type ScrollView } from 'react-native';
 import { validateGameSetup, type SetupIssue } from '../../domain/gameSetup';
+import type { TeamIndex } from '../../domain/pair';
 import { useI18n } from '../../i18n/I18nContext';
 import { selectNewGameRules } from '../../store/selectors';
 import { useActions, useAppState } from '../../store/StoreContext';
@@ -56,13 +57,13 @@ export function NewGameScreen() {
 
   function revealIssues(setupIssues: SetupIssue[]) {
     if (setupIssues.some((issue) => issue.field === 'teamName')) scrollViewRef.current?.scrollTo({ y: 0 });
-    else showStartingTotals();
+    else showStartingTotals(setupIssues.find((issue) => issue.field === 'startingTotal')?.teamIndex);
   }
 
-  function showStartingTotals() {
+  function showStartingTotals(teamIndex: TeamIndex = 0) {
     Keyboard.dismiss();
     setIsFromPaper(true);
-    numberInput.focusTeam(0);
+    numberInput.focusTeam(teamIndex);
   }
 
   function toggleFromPaper() {

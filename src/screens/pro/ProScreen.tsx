@@ -20,7 +20,7 @@ import { BenefitList } from './BenefitList';
 import { PurchaseControls } from './PurchaseControls';
 
 /** The fan shrinks on a short screen, which leaves room for the benefits. */
-const FAN_WIDTH_PER_WINDOW_HEIGHT = 0.27;
+const FAN_WIDTH_PER_WINDOW_HEIGHT = 0.23;
 
 function ProHero({ isUnlocked }: { isUnlocked: boolean }) {
   const { t } = useI18n();

@@ -38,7 +38,7 @@ export function TableHalf({ game, teamIndex }: { game: Game; teamIndex: TeamInde
             variant="heading"
             color={colorName}
             allowFontScaling={false}
-            numberOfLines={1}
+            numberOfLines={2}
             style={labelStyle}
           >
             {name}

@@ -72,6 +72,7 @@ export async function readBackupFile(
   onProgress?: (fraction: number) => void,
 ): Promise<Result<Backup, BackupFileError>> {
   if (file.byteCount > MAX_BACKUP_BYTE_COUNT) return createFailure({ code: 'fileTooLarge' });
+  onProgress?.(0);
   const text = await attempt('fileUnreadable', () => file.readText());
   if (!text.ok) return text;
 

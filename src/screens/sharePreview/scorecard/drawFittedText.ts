@@ -41,6 +41,11 @@ function layOutParagraph(
   return paragraph;
 }
 
+/** The minimum intrinsic width is that of the longest word, which would otherwise be split. */
+function isFitting(paragraph: SkParagraph, bounds: Bounds): boolean {
+  return paragraph.getHeight() <= bounds.height && paragraph.getMinIntrinsicWidth() < bounds.width;
+}
+
 /**
  * Draws all of `text` at the largest size, up to `style.fontSize`, at which its lines fit `bounds`,
  * centred vertically. Returns the width of the longest line.
@@ -53,7 +58,7 @@ export function drawFittedText(
 ): number {
   let { fontSize } = style;
   let paragraph = layOutParagraph(context, text, bounds.width, style);
-  while (paragraph.getHeight() > bounds.height && fontSize > MIN_FONT_SIZE) {
+  while (!isFitting(paragraph, bounds) && fontSize > MIN_FONT_SIZE) {
     fontSize -= FONT_SIZE_STEP;
     paragraph = layOutParagraph(context, text, bounds.width, { ...style, fontSize });
   }
