@@ -1,12 +1,15 @@
 import type { Page } from 'playwright-core';
 
+const MAX_FRAME_COUNT = 600;
+
 /** Resolves when the images are decoded and no element has moved for two consecutive frames. */
 export async function waitForStableLayout(page: Page): Promise<void> {
-  await page.evaluate(async () => {
+  await page.evaluate(async (maxFrameCount) => {
     await Promise.all([...document.images].map((image) => image.decode()));
     let previousLayout = '';
     let stableFrameCount = 0;
-    while (stableFrameCount < 2) {
+    for (let frameCount = 0; stableFrameCount < 2; frameCount += 1) {
+      if (frameCount === maxFrameCount) throw new Error(`Layout keeps changing: frameCount=${frameCount}`);
       await new Promise(requestAnimationFrame);
       // An activity indicator rotates forever.
       const elements = document.querySelectorAll('div:not([role="progressbar"] *)');
@@ -17,5 +20,5 @@ export async function waitForStableLayout(page: Page): Promise<void> {
       stableFrameCount = layout === previousLayout ? stableFrameCount + 1 : 0;
       previousLayout = layout;
     }
-  });
+  }, MAX_FRAME_COUNT);
 }

@@ -1,6 +1,6 @@
 import { ANY } from '../createNamePattern';
 import type { Scenario } from '../Scenario';
-import { getGameRowName, getScorecardName } from './names';
+import { getFieldName, getGameRowName, getScorecardName } from './names';
 import { createTeamSteps, openLeaderboard, openSetting } from './steps';
 
 export const MAIN_SCENARIOS: Scenario[] = [
@@ -20,7 +20,7 @@ export const MAIN_SCENARIOS: Scenario[] = [
       await aces.goOut();
       await aces.increaseCount('naturalCanastas', 2);
       await aces.selectOption('redThrees', '2');
-      await app.capture('hand-entry', t('scoreLines.partnerHandPoints'));
+      await app.capture('hand-entry', getFieldName(t, 'Aces', 'partnerHandPoints'));
       await aces.openCardCounter('meldedPoints');
       await app.tap(
         t('controls.increase', {
