@@ -11,12 +11,21 @@ interface IconButtonProps {
   onPress: () => void;
   color?: ColorName;
   size?: number;
+  /** The state of a button that toggles. */
+  isSelected?: boolean;
 }
 
-export function IconButton({ label, icon: Icon, onPress, color = 'text', size = 24 }: IconButtonProps) {
+export function IconButton({
+  label,
+  icon: Icon,
+  onPress,
+  color = 'text',
+  size = 24,
+  isSelected,
+}: IconButtonProps) {
   const colors = useColors();
   return (
-    <Touchable label={label} onPress={onPress} style={styles.button}>
+    <Touchable label={label} aria-selected={isSelected} onPress={onPress} style={styles.button}>
       <Icon size={size} color={colors[color]} />
     </Touchable>
   );

@@ -8,7 +8,7 @@ import { ListCard } from './Card';
 import { IconButton } from './IconButton';
 import { ListRow } from './ListRow';
 import { HEADER_HEIGHT } from './ScreenHeader';
-import { SHADOWS } from './theme/colors';
+import { BACKDROP_COLOR, SHADOWS } from './theme/colors';
 import { CONTENT_COLUMN, RADII } from './theme/metrics';
 import { useAndroidBackHandler } from './useAndroidBackHandler';
 
@@ -43,7 +43,7 @@ export function Menu({ items, onClose }: { items: readonly MenuItem[]; onClose: 
         role="button"
         aria-label={t('common.closeMenu')}
         onPress={onClose}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, styles.backdrop]}
       />
       <View style={[styles.column, { marginTop: top }]}>
         <View style={styles.menu}>
@@ -68,6 +68,7 @@ export function Menu({ items, onClose }: { items: readonly MenuItem[]; onClose: 
 }
 
 const styles = StyleSheet.create({
+  backdrop: { backgroundColor: BACKDROP_COLOR },
   overlay: { zIndex: 2 },
   column: { ...CONTENT_COLUMN, flexShrink: 1, alignItems: 'flex-end', pointerEvents: 'box-none' },
   menu: { flexShrink: 1, width: 280, borderRadius: RADII.card, boxShadow: SHADOWS.overlay },

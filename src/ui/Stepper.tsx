@@ -58,7 +58,14 @@ export function Stepper({
     name: t('controls.increase', { label }),
   };
 
+  // A screen reader treats the stepper as one element, so the value's button is also an action.
+  const typeAction = { name: 'typeCount', label: t('controls.typeCount', { label }) };
+
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
+    if (nativeEvent.actionName === 'typeCount') {
+      onPressValue?.();
+      return;
+    }
     const step = nativeEvent.actionName === 'increment' ? increment : decrement;
     if (step.isEnabled) onChange(step.nextValue);
   }
@@ -89,14 +96,18 @@ export function Stepper({
       accessibilityRole="adjustable"
       aria-label={label}
       aria-valuetext={formatNumber(value)}
-      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      accessibilityActions={[
+        { name: 'increment' },
+        { name: 'decrement' },
+        ...(onPressValue ? [typeAction] : []),
+      ]}
       onAccessibilityAction={handleAccessibilityAction}
       hasError={hasError}
       focusColor={isFocused ? accent : undefined}
     >
       {renderStepButton(decrement)}
       {onPressValue ? (
-        <Touchable label={t('controls.typeCount', { label })} onPress={onPressValue} style={styles.value}>
+        <Touchable label={typeAction.label} onPress={onPressValue} style={styles.value}>
           {valueText}
         </Touchable>
       ) : (

@@ -42,7 +42,7 @@ export function AdjustmentsSheet({ route }: ScreenProps<'Adjustments'>) {
   const [freeAmount, setFreeAmount] = useState<FreeAmount | null>(null);
   const points = draft.entries[teamIndex].adjustmentPoints;
   const issue = validateHand(draft.entries, game.rulesSnapshot).find(
-    ({ field }) => field === 'adjustmentPoints',
+    (handIssue) => handIssue.teamIndex === teamIndex && handIssue.field === 'adjustmentPoints',
   );
 
   function setPoints(adjustmentPoints: number) {

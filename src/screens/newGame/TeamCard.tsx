@@ -12,6 +12,7 @@ import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, RADII } from '../../ui/theme/metrics';
 import { useColors } from '../../ui/theme/ThemeContext';
 import { TYPOGRAPHY } from '../../ui/theme/typography';
 import { Touchable } from '../../ui/Touchable';
+import { useHasRoomForAvatar } from '../../ui/useHasRoomForAvatar';
 import { usePlayerNames } from '../common/usePlayerNames';
 import type { NewGameForm } from './useNewGameForm';
 
@@ -24,6 +25,7 @@ function Seat({ form, teamIndex, playerId }: TeamProps & { playerId: string | nu
   const { t } = useI18n();
   const colors = useColors();
   const { getPlayerName } = usePlayerNames();
+  const hasAvatar = useHasRoomForAvatar();
   const team = form.teamNames[teamIndex];
 
   if (playerId === null) {
@@ -50,7 +52,7 @@ function Seat({ form, teamIndex, playerId }: TeamProps & { playerId: string | nu
       onPress={() => form.togglePlayer(playerId)}
       style={[styles.seat, { backgroundColor: colors.surface }]}
     >
-      <Avatar name={player} teamIndex={teamIndex} size={38} />
+      {hasAvatar && <Avatar name={player} teamIndex={teamIndex} size={38} />}
       <AppText variant="heading" numberOfLines={2}>
         {player}
       </AppText>

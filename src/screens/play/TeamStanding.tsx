@@ -15,6 +15,9 @@ import { useColumnWidth } from '../../ui/useContentWidth';
 import { usePlayerNames } from '../common/usePlayerNames';
 
 const COLUMN_PADDING = 4;
+const MIN_TOTAL_SIZE = 50;
+/** Enlarges the totals on a tablet. */
+const TOTAL_SIZE_PER_WIDTH = 0.29;
 const LETTER_WIDTH = 7.8;
 const MINIMUM_WIDTH = 42;
 const PILL_SPACING = 30;
@@ -46,7 +49,7 @@ export function TeamStanding({ game, teamIndex }: TeamProps) {
         aria-label={t('scoreboard.teamTotal', { team: team.name, total })}
         style={styles.total}
       >
-        <ScoreText size={50} maxWidth={maxWidth}>
+        <ScoreText size={Math.max(MIN_TOTAL_SIZE, maxWidth * TOTAL_SIZE_PER_WIDTH)} maxWidth={maxWidth}>
           {formatNumber(total)}
         </ScoreText>
       </View>

@@ -14,6 +14,7 @@ import { RADII } from '../../ui/theme/metrics';
 import { useColors } from '../../ui/theme/ThemeContext';
 import { MAX_CONTROL_FONT_SCALE } from '../../ui/theme/typography';
 import { Touchable } from '../../ui/Touchable';
+import { useHasRoomForAvatar } from '../../ui/useHasRoomForAvatar';
 import { useAppNavigation } from '../common/useAppNavigation';
 import { useAsyncAction } from '../common/useAsyncAction';
 import { useDialogs } from '../common/useDialogs';
@@ -52,6 +53,7 @@ export function PlayerHero({ player }: { player: Player }) {
   const navigation = useAppNavigation();
   const { setPlayerHidden } = useActions();
   const { reportFailure } = useDialogs();
+  const hasAvatar = useHasRoomForAvatar();
   const requestDeletion = usePlayerDeletion(player);
   const visibilityToggle = useAsyncAction(async () => {
     reportFailure(await setPlayerHidden(player.id, !player.hidden));
@@ -60,7 +62,7 @@ export function PlayerHero({ player }: { player: Player }) {
   return (
     <HeroPanel>
       <View style={styles.identity}>
-        <Avatar name={player.name} size={64} />
+        {hasAvatar && <Avatar name={player.name} size={64} />}
         <View style={styles.texts}>
           <AppText role="heading" variant="title" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
             {player.name}

@@ -51,12 +51,12 @@ describe('choosing a file', () => {
     expect(screen.getByRole('button', { name: 'Choose a file' })).toBeEnabled();
   });
 
-  test('is busy while the file is read', async () => {
+  test('shows the check progress while the file is read', async () => {
     const services = await openRestoreScreen({});
 
     await chooseFile(services, { ...createPickedFile('{}'), readText: () => new Promise(() => {}) });
 
-    expect(screen.getByRole('button', { name: 'Choose a file' })).toBeBusy();
+    expect(screen.getByRole('progressbar', { name: 'Checking the file…' })).toBeOnTheScreen();
   });
 
   test.each([

@@ -30,6 +30,7 @@ export function TableViewScreen({ route }: ScreenProps<'TableView'>) {
           <IconButton
             label={t('scoreboard.turnHalf')}
             icon={FlipVertical2}
+            isSelected={isTopRotated}
             onPress={() => setIsTopRotated(!isTopRotated)}
           />
         }

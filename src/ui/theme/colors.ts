@@ -60,6 +60,9 @@ export const BRAND_COLORS: Colors = {
 /** The colours of playing cards, in both themes. */
 export const CARD_COLORS = { face: '#FFFDF7', edge: '#CFC4AA', red: '#C0262D', black: '#17211D' };
 
+/** Dims the screen under a menu. */
+export const BACKDROP_COLOR = 'rgba(0, 0, 0, 0.35)';
+
 export const SHADOWS = {
   card: '0 1px 3px rgba(0, 0, 0, 0.18)',
   overlay: '0 8px 32px rgba(0, 0, 0, 0.28)',

@@ -56,7 +56,7 @@ export const playerTexts: Translation<typeof englishTexts> = {
   statistics: {
     games: 'Spellen',
     wins: 'Zeges',
-    winRate: 'Winstpercentage',
+    winRate: 'Winst in %',
     canastas: 'Canasta’s',
     bestHand: 'Beste ronde',
     bestHandInVariant: 'Beste ronde, {{variant}}',

@@ -49,7 +49,7 @@ export function GameSummary({ game, onPress }: { game: Game; onPress: () => void
         return (
           <View key={teamIndex} style={styles.team}>
             <View style={styles.names}>
-              <TeamLabel teamIndex={teamIndex} name={team.name} />
+              <TeamLabel teamIndex={teamIndex} name={team.name} numberOfLines={2} />
               <AppText variant="secondary" color="textMuted" numberOfLines={2}>
                 {getPartnerNames(team)}
               </AppText>

@@ -15,8 +15,15 @@ function StartingTotalsRow({ game }: { game: Game }) {
   const { t, formatNumber } = useI18n();
   const colors = useColors();
   const width = useHandCellWidth();
+  const label = t('handDetails.row', {
+    label: t('scoreboard.fromPaper'),
+    firstTeam: game.teams[0].name,
+    firstValue: formatNumber(game.startingTotals[0]),
+    secondTeam: game.teams[1].name,
+    secondValue: formatNumber(game.startingTotals[1]),
+  });
   return (
-    <View accessible style={styles.row}>
+    <View accessible aria-label={label} style={styles.row}>
       <View style={styles.icon}>
         <NotebookPen size={18} color={colors.textMuted} />
       </View>
