@@ -20,7 +20,7 @@ export const GAME_SCENARIOS: Scenario[] = [
       await app.tapDialogButton(t('common.cancel'));
       await app.tapEach(t('scoreboard.tableView'), t('scoreboard.turnHalf'));
       await app.capture('table-view-turned', t('scoreboard.turnHalf'));
-      await app.tapEach(t('common.close'), t('common.menu'), t('scoreboard.scoringGuide'));
+      await app.tapEach(t('common.close'), t('common.menu'), t('guide.title'));
       await app.capture('scoring-guide', t('guide.targetCaption'));
       await app.captureEnd('scoring-guide-end');
     },
@@ -41,7 +41,7 @@ export const GAME_SCENARIOS: Scenario[] = [
       await app.capture('history-empty', t('history.emptyTitle'));
       await app.tapEach(t('history.goToPlay'), t('play.newGame'));
       await app.capture('new-game-empty', t('newGame.pickMore', { count: 4 }));
-      await app.tap(t('newGame.addPlayer'));
+      await app.tap(t('players.addPlayer'));
       await app.capture('add-player-sheet', t('players.nameLabel'));
       await app.tap(t('common.close'));
       for (const name of ['Ruth', 'Sam', 'Inge', 'Luis']) await app.tap(name, 'checkbox');

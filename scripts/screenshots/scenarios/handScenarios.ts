@@ -48,7 +48,7 @@ export const HAND_SCENARIOS: Scenario[] = [
       await typeDigits(app, 5);
       await app.capture('card-counter-typing', t('cardCounter.aboveDeckCount', { cardCount: 4 }));
       await app.tapEach(t('cardCounter.use', { points: 250 }), t('common.menu'));
-      await app.capture('hand-entry-menu', t('scoreboard.scoringGuide'));
+      await app.capture('hand-entry-menu', t('guide.title'));
       await app.tapEach(t('scoreLines.adjustmentPoints'), t('adjustments.redThreeKept') + ANY);
       await app.capture('adjustments', t('common.clear'));
       await app.tap(t('adjustments.bonus'));

@@ -22,7 +22,7 @@ export function GroupButton() {
       onPress={() => navigation.navigate('Groups')}
       style={[styles.button, { backgroundColor: colors.surfaceMuted }]}
     >
-      <AppText variant="secondaryStrong" numberOfLines={1} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+      <AppText variant="secondaryStrong" numberOfLines={2} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
         {name}
       </AppText>
       <ChevronDown size={18} color={colors.text} />

@@ -7,7 +7,7 @@ export function useScoringGuideMenuItem(gameId: string): MenuItem {
   const { t } = useI18n();
   const navigation = useAppNavigation();
   return {
-    label: t('scoreboard.scoringGuide'),
+    label: t('guide.title'),
     icon: BookOpen,
     onPress: () => navigation.navigate('ScoringGuide', { gameId }),
   };

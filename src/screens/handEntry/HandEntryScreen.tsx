@@ -40,7 +40,7 @@ function useDraftGuard(isNewHand: boolean) {
 
   useLeaveGuard(true, async () => {
     const draft = store.getState().draftsByGameId[game.id];
-    const title = isNewHand ? t('handEntry.discardTitle') : t('handEntry.discardChangesTitle');
+    const title = isNewHand ? t('handEntry.discardTitle') : t('common.discardChangesTitle');
     if (draft && hasDraftChanges(draft, game) && !(await confirmDiscard(title))) return false;
     store.actions.discardDraft(game.id);
     return true;

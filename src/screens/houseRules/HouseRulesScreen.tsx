@@ -38,7 +38,7 @@ export function HouseRulesScreen() {
   const form = useRulesForm(group.rules);
   const { scrollViewProps, contentRef, rowTracker } = useRowScrolling();
   const goBack = useGoBack();
-  const allowLeaving = useDiscardGuard(form.hasChanges && !isLocked, t('houseRules.discardTitle'));
+  const allowLeaving = useDiscardGuard(form.hasChanges && !isLocked, t('common.discardChangesTitle'));
   const [saveError, setSaveError] = useState<ActionError | null>(null);
 
   const editor: RuleEditor = { form, rowTracker, isLocked };

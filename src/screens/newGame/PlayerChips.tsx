@@ -70,13 +70,13 @@ export function PlayerChips({ form }: { form: NewGameForm }) {
         <PlayerChip key={player.id} form={form} player={player} />
       ))}
       <Touchable
-        label={t('newGame.addPlayer')}
+        label={t('players.addPlayer')}
         onPress={() => navigation.navigate('PlayerName')}
         style={styles.chip}
       >
         <Plus size={20} color={colors.primary} />
         <AppText variant="secondaryStrong" color="primary">
-          {t('newGame.addPlayer')}
+          {t('players.addPlayer')}
         </AppText>
       </Touchable>
     </View>

@@ -16,6 +16,7 @@ export const commonTexts: Translation<typeof englishTexts> = {
     retry: 'Wiederholen',
     save: 'Speichern',
     share: 'Teilen',
+    discardChangesTitle: 'Änderungen verwerfen?',
     discardMessage: 'Deine Eingaben gehen verloren.',
     discard: 'Verwerfen',
     keepEditing: 'Weiter bearbeiten',

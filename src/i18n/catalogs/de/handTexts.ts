@@ -14,7 +14,6 @@ export const handTexts: Translation<typeof englishTexts> = {
     save: 'Runde speichern',
     moveToPartner: '{{points, number}} als Partnerkarten zählen',
     discardTitle: 'Diese Runde verwerfen?',
-    discardChangesTitle: 'Änderungen verwerfen?',
     draftNotStored:
       'Diese Runde konnte nicht zwischengespeichert werden. Speichere sie, bevor du die App verlässt.',
   },

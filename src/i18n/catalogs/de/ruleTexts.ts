@@ -56,8 +56,6 @@ export const ruleTexts: Translation<typeof englishTexts> = {
     rangeError: 'Gib {{min, number}} bis {{max, number}} ein, in Schritten von {{step, number}}',
     reset: 'Auf Standard zurücksetzen',
     save: 'Regeln speichern',
-    discardTitle: 'Änderungen verwerfen?',
-    discardMessage: 'Die Hausregeln bleiben, wie sie waren.',
   },
   guide: {
     title: 'Punktetabelle',

@@ -4,8 +4,6 @@ import type { Translation } from '../Translation';
 export const shareTexts: Translation<typeof englishTexts> = {
   scorecard: {
     groupAndDate: '{{group}} · {{date}}',
-    winner: 'Sieger: {{team}}',
-    dreamHand: 'Mit einem Traumblatt gewonnen',
     hands_one: 'Runde',
     hands_other: 'Runden',
     canastas_one: 'Canasta',

@@ -13,6 +13,7 @@ export const commonTexts = {
     retry: 'Retry',
     save: 'Save',
     share: 'Share',
+    discardChangesTitle: 'Discard your changes?',
     discardMessage: 'What you entered will be lost.',
     discard: 'Discard',
     keepEditing: 'Keep editing',

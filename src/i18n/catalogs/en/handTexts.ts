@@ -11,7 +11,6 @@ export const handTexts = {
     save: 'Save hand',
     moveToPartner: 'Count {{points, number}} as the partner’s cards',
     discardTitle: 'Discard this hand?',
-    discardChangesTitle: 'Discard your changes?',
     draftNotStored: "Couldn't keep a safety copy of this hand. Save it before you leave the app.",
   },
   handErrors: {

@@ -53,8 +53,6 @@ export const ruleTexts = {
     rangeError: 'Enter {{min, number}} to {{max, number}}, in steps of {{step, number}}',
     reset: 'Reset to default',
     save: 'Save rules',
-    discardTitle: 'Discard your changes?',
-    discardMessage: 'The house rules stay as they were.',
   },
   guide: {
     title: 'Scoring guide',

@@ -1,8 +1,6 @@
 export const shareTexts = {
   scorecard: {
     groupAndDate: '{{group}} · {{date}}',
-    winner: 'Winner: {{team}}',
-    dreamHand: 'Won with a dream hand',
     // The number of hands or canastas stands above these labels.
     hands_one: 'hand',
     hands_other: 'hands',

@@ -16,6 +16,7 @@ export const commonTexts: Translation<typeof englishTexts> = {
     retry: 'Reintentar',
     save: 'Guardar',
     share: 'Compartir',
+    discardChangesTitle: '¿Descartar los cambios?',
     discardMessage: 'Se perderá lo que has introducido.',
     discard: 'Descartar',
     keepEditing: 'Seguir editando',

@@ -14,7 +14,6 @@ export const handTexts: Translation<typeof englishTexts> = {
     save: 'Guardar mano',
     moveToPartner: 'Contar {{points, number}} como cartas del compañero',
     discardTitle: '¿Descartar esta mano?',
-    discardChangesTitle: '¿Descartar los cambios?',
     draftNotStored: 'No se pudo guardar un borrador de esta mano. Guárdala antes de salir de la app.',
   },
   handErrors: {

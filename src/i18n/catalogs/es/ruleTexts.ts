@@ -57,8 +57,6 @@ export const ruleTexts: Translation<typeof englishTexts> = {
       'Escribe un valor de {{min, number}} a {{max, number}}, de {{step, number}} en {{step, number}}',
     reset: 'Restablecer valores',
     save: 'Guardar reglas',
-    discardTitle: '¿Descartar los cambios?',
-    discardMessage: 'Las reglas de la casa se quedan como estaban.',
   },
   guide: {
     title: 'Guía de puntuación',

@@ -4,8 +4,6 @@ import type { Translation } from '../Translation';
 export const shareTexts: Translation<typeof englishTexts> = {
   scorecard: {
     groupAndDate: '{{group}} · {{date}}',
-    winner: 'Ganadores: {{team}}',
-    dreamHand: 'Victoria con una jugada soñada',
     hands_one: 'mano',
     hands_other: 'manos',
     canastas_one: 'canasta',

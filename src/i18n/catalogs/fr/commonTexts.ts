@@ -16,6 +16,7 @@ export const commonTexts: Translation<typeof englishTexts> = {
     retry: 'Réessayer',
     save: 'Enregistrer',
     share: 'Partager',
+    discardChangesTitle: 'Quitter sans enregistrer les modifications\u00A0?',
     discardMessage: 'Votre saisie sera perdue.',
     discard: 'Ne pas enregistrer',
     keepEditing: 'Continuer la saisie',

@@ -14,7 +14,6 @@ export const handTexts: Translation<typeof englishTexts> = {
     save: 'Enregistrer',
     moveToPartner: 'Compter {{points, number}} comme cartes du partenaire',
     discardTitle: 'Quitter sans enregistrer cette manche\u00A0?',
-    discardChangesTitle: 'Quitter sans enregistrer les modifications\u00A0?',
     draftNotStored:
       'Impossible de garder un brouillon de cette manche. Enregistrez-la avant de quitter l’app.',
   },

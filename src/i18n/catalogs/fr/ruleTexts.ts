@@ -58,8 +58,6 @@ export const ruleTexts: Translation<typeof englishTexts> = {
       'Saisissez une valeur de {{min, number}} à {{max, number}}, de {{step, number}} en {{step, number}}',
     reset: 'Rétablir les valeurs par défaut',
     save: 'Enregistrer',
-    discardTitle: 'Quitter sans enregistrer les modifications\u00A0?',
-    discardMessage: 'Les règles maison restent inchangées.',
   },
   guide: {
     title: 'Barème des points',

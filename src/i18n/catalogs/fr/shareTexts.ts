@@ -4,8 +4,6 @@ import type { Translation } from '../Translation';
 export const shareTexts: Translation<typeof englishTexts> = {
   scorecard: {
     groupAndDate: '{{group}} · {{date}}',
-    winner: 'Vainqueurs\u00A0: {{team}}',
-    dreamHand: 'Victoire avec une main de rêve',
     hands_one: 'manche',
     hands_other: 'manches',
     canastas_one: 'canasta',

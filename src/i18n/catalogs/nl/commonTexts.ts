@@ -16,6 +16,7 @@ export const commonTexts: Translation<typeof englishTexts> = {
     retry: 'Opnieuw',
     save: 'Opslaan',
     share: 'Delen',
+    discardChangesTitle: 'Wijzigingen niet opslaan?',
     discardMessage: 'Je invoer gaat verloren.',
     discard: 'Niet opslaan',
     keepEditing: 'Verder bewerken',

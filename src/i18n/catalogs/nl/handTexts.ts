@@ -14,7 +14,6 @@ export const handTexts: Translation<typeof englishTexts> = {
     save: 'Ronde opslaan',
     moveToPartner: '{{points, number}} als kaarten van de partner tellen',
     discardTitle: 'Deze ronde niet opslaan?',
-    discardChangesTitle: 'Wijzigingen niet opslaan?',
     draftNotStored: 'Kan geen concept van deze ronde bewaren. Sla de ronde op voordat je de app verlaat.',
   },
   handErrors: {

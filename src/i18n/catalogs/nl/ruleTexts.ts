@@ -55,8 +55,6 @@ export const ruleTexts: Translation<typeof englishTexts> = {
     rangeError: 'Vul {{min, number}} t/m {{max, number}} in, in stappen van {{step, number}}',
     reset: 'Standaard herstellen',
     save: 'Regels opslaan',
-    discardTitle: 'Wijzigingen niet opslaan?',
-    discardMessage: 'De huisregels blijven zoals ze waren.',
   },
   guide: {
     title: 'Puntentelling',

@@ -4,8 +4,6 @@ import type { Translation } from '../Translation';
 export const shareTexts: Translation<typeof englishTexts> = {
   scorecard: {
     groupAndDate: '{{group}} · {{date}}',
-    winner: 'Winnaar: {{team}}',
-    dreamHand: 'Gewonnen met een droomhand',
     hands_one: 'ronde',
     hands_other: 'rondes',
     canastas_one: 'canasta',

@@ -17,7 +17,7 @@ interface ScorecardSource {
 function listNotes(game: Game, { t }: I18n): string[] {
   const notes: string[] = [];
   if (game.rulesSnapshot.variant === 'modernAmerican') notes.push(t('variants.modernAmerican'));
-  if (isWonByDreamHand(game)) notes.push(t('scorecard.dreamHand'));
+  if (isWonByDreamHand(game)) notes.push(t('result.dreamHand'));
   return notes;
 }
 
@@ -47,7 +47,7 @@ export function createScorecard(
   const totals = calculateTotals(game);
   return {
     groupAndDate: t('scorecard.groupAndDate', { group: groupName, date: formatDate(finishedAt) }),
-    title: t('scorecard.winner', { team: game.teams[winnerTeamIndex].name }),
+    title: t('result.winnerIs', { team: game.teams[winnerTeamIndex].name }),
     notes: listNotes(game, i18n),
     teams: mapPair(game.teams, ({ name }, teamIndex) => ({
       name,
