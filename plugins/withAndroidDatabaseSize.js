@@ -1,6 +1,6 @@
 const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
 
-// The default of 6 MB holds about 1,400 games, and 20,000 games of 16 kB need 320 MB. No space is reserved.
+// At 16 kB a game, the default of 6 MB holds 375 games, and 20,000 games need 320 MB. No space is reserved.
 const DATABASE_SIZE_MB = 1024;
 
 /** Raises the size limit of AsyncStorage's SQLite database. */

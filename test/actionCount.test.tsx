@@ -4,19 +4,18 @@ import { correctHand, openScoreboard, saveHand } from './handActions';
 import { renderApp } from './renderApp';
 import { getHandRows } from './screenQueries';
 import { startFirstGame } from './newGameActions';
-import { enterNumber, increaseStepper, pressButton, pressRadio } from './userActions';
+import { returnKey, enterNumber, increaseStepper, pressButton, pressRadio } from './userActions';
 
-/** Starts counting taps. These tasks need no scroll at 390×844, which only a screenshot can show. */
-function countTaps() {
-  const press = jest.spyOn(fireEvent, 'press');
-  return () => press.mock.calls.length;
+/** Starts counting taps and Return keys. These tasks need no scroll at 390×844, which only a screenshot can show. */
+function countActions() {
+  const taps = jest.spyOn(fireEvent, 'press').mockClear();
+  const returnKeys = jest.spyOn(returnKey, 'press').mockClear();
+  return () => taps.mock.calls.length + returnKeys.mock.calls.length;
 }
-
-afterEach(() => jest.mocked(fireEvent.press).mockRestore());
 
 test('the reference hand takes 20 actions from scoreboard to scoreboard', async () => {
   await openScoreboard();
-  const getTapCount = countTaps();
+  const getActionCount = countActions();
 
   await pressButton('Add hand');
   await pressRadio('Team A, Going out: Out');
@@ -31,27 +30,26 @@ test('the reference hand takes 20 actions from scoreboard to scoreboard', async 
   await saveHand();
 
   expect(getHandRows()).toEqual(['Hand 1: Team A +1,885, Team B +475']);
-  expect(getTapCount()).toBe(20);
+  expect(getActionCount()).toBe(20);
 });
 
 test('correcting a three-digit number takes 6 actions', async () => {
   await openScoreboard({ hands: [buildEntries(285, 140)] });
-  const getTapCount = countTaps();
+  const getActionCount = countActions();
 
   await correctHand(1, '315');
 
   expect(getHandRows()).toEqual(['Hand 1: Team A +315, Team B +140']);
-  expect(getTapCount()).toBe(6);
+  expect(getActionCount()).toBe(6);
 });
 
 test('the first launch takes 7 actions to a scoreboard with four named players', async () => {
   await renderApp();
-  const getTapCount = countTaps();
-  const returnKeyCount = 4;
+  const getActionCount = countActions();
 
   await startFirstGame();
 
   expect(screen.getByText('Ann & Ben')).toBeOnTheScreen();
   expect(screen.getByText('Cara & Dan')).toBeOnTheScreen();
-  expect(getTapCount() + returnKeyCount).toBe(7);
+  expect(getActionCount()).toBe(7);
 });

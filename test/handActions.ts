@@ -5,7 +5,7 @@ import { MODERN_AMERICAN_RULES } from '../src/domain/modernAmerican/modernAmeric
 import { buildGame, type GameOverrides } from './builders';
 import type { FakeServices } from './fakes/createFakeServices';
 import { renderApp } from './renderApp';
-import { getNames } from './screenQueries';
+import { getAccessibleNames } from './screenQueries';
 import { enterNumber, pressButton } from './userActions';
 
 /** Launches on the scoreboard of an active game. */
@@ -64,5 +64,5 @@ export async function correctHand(handNumber: number, meldedPoints: string): Pro
 
 /** Returns both teams' live hand scores in Hand Entry, such as `['+1,885', '0']`. */
 export function getLiveScores(): string[] {
-  return getNames(/ this hand, total /).map((name) => /: (\S+) this hand/.exec(name)[1]);
+  return getAccessibleNames(/ this hand, total /).map((name) => /: (\S+) this hand/.exec(name)[1]);
 }

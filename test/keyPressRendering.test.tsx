@@ -8,8 +8,6 @@ import { getLiveScores } from './handActions';
 import { pressButton, pressKeys } from './userActions';
 
 // Fake timers keep the frames of the scoreboard's progress bars out of the measured interval.
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 function listHostElements(root) {
   return root.queryAll(() => true, { includeSelf: true });

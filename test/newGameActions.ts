@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { StoredData } from './builders';
 import type { FakeServices } from './fakes/createFakeServices';
 import { renderApp } from './renderApp';
-import { pressButton, typeText } from './userActions';
+import { returnKey, pressButton, typeText } from './userActions';
 
 export async function openNewGame(storedData: StoredData = {}): Promise<FakeServices> {
   const services = await renderApp(storedData);
@@ -21,7 +21,7 @@ export async function startFirstGame(): Promise<void> {
   await pressButton('Add players');
   for (const name of ['Ann', 'Ben', 'Cara', 'Dan']) {
     await typeText('Player name', name);
-    await fireEvent(screen.getByLabelText('Player name'), 'submitEditing');
+    await returnKey.press('Player name');
   }
   await pressButton('Start a game');
   await startGame();

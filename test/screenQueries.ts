@@ -5,7 +5,7 @@ export function getAccessibleName(element): string | undefined {
 }
 
 /** Returns the accessible names that match `pattern`, in reading order. */
-export function getNames(pattern: RegExp): string[] {
+export function getAccessibleNames(pattern: RegExp): string[] {
   return screen.queryAllByLabelText(pattern).map(getAccessibleName);
 }
 
@@ -17,11 +17,11 @@ export function getValueText(name: string): string {
 
 /** Returns the names of the totals on a scoreboard or the table view, such as "Team A: 1,250". */
 export function getTotals(): string[] {
-  return getNames(/^(?!Hand \d)[^:,]+: −?[\d,]+$/);
+  return getAccessibleNames(/^(?!Hand \d)[^:,]+: −?[\d,]+$/);
 }
 
 export function getHandRows(): string[] {
-  return getNames(/^Hand \d+:/);
+  return getAccessibleNames(/^Hand \d+:/);
 }
 
 export function getErrorMessages(): string[] {

@@ -62,3 +62,8 @@ export async function enterNumber(fieldName: Name, keys: string): Promise<void> 
 export async function increaseStepper(name: string, stepCount = 1): Promise<void> {
   for (let step = 0; step < stepCount; step += 1) await pressButton(`Increase: ${name}`);
 }
+
+/** An object, so that a test can count its presses with a spy. */
+export const returnKey = {
+  press: (label: Name) => fireEvent(screen.getByLabelText(label), 'submitEditing'),
+};

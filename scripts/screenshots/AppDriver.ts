@@ -17,13 +17,13 @@ export class AppDriver {
     private readonly forbidsScrolling: boolean,
   ) {}
 
-  async tap(name: string, role: Role = 'button'): Promise<void> {
+  async tapControl(name: string, role: Role = 'button'): Promise<void> {
     if (this.forbidsScrolling) await this.checkNoScroll(name, role);
     await this.findControl(name, role).click();
   }
 
-  async tapEach(...names: string[]): Promise<void> {
-    for (const name of names) await this.tap(name);
+  async tapButtons(...names: string[]): Promise<void> {
+    for (const name of names) await this.tapControl(name);
   }
 
   async tapDialogButton(name: string): Promise<void> {
@@ -34,7 +34,7 @@ export class AppDriver {
   }
 
   /** Holds the button until a dialog opens. */
-  async longPress(name: string): Promise<void> {
+  async longPressButton(name: string): Promise<void> {
     await this.findControl(name, 'button').hover();
     await this.page.mouse.down();
     await this.page.getByRole('alertdialog').waitFor();
@@ -52,13 +52,13 @@ export class AppDriver {
   }
 
   async pickFile(buttonName: string, text: string): Promise<void> {
-    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tap(buttonName)]);
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tapControl(buttonName)]);
     await chooser.setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) });
   }
 
   /** Resolves to the file that the button shares. */
   async shareFile(buttonName: string): Promise<Download> {
-    const [download] = await Promise.all([this.page.waitForEvent('download'), this.tap(buttonName)]);
+    const [download] = await Promise.all([this.page.waitForEvent('download'), this.tapControl(buttonName)]);
     return download;
   }
 
@@ -81,13 +81,13 @@ export class AppDriver {
   }
 
   /** `expectedText` identifies the state, so a screenshot cannot show the previous one. */
-  async capture(name: string, expectedText: string): Promise<void> {
+  async captureScreen(name: string, expectedText: string): Promise<void> {
     await this.waitForText(expectedText);
     await this.recorder.captureScreen(name);
   }
 
   /** Scrolls the current screen to its end and captures it. */
-  async captureEnd(name: string): Promise<void> {
+  async captureScreenEnd(name: string): Promise<void> {
     await this.page.locator(UNCOVERED_SELECTOR).evaluateAll((elements) => {
       for (const element of elements) {
         if (getComputedStyle(element).overflowY === 'auto') element.scrollTop = element.scrollHeight;

@@ -1,6 +1,6 @@
 import type { RuleSet } from './ruleSet';
 
-export const CARD_KINDS = ['jokers', 'twos', 'aces', 'highCards', 'lowCards', 'threes'] as const;
+const CARD_KINDS = ['jokers', 'twos', 'aces', 'highCards', 'lowCards', 'threes'] as const;
 
 export type CardKind = (typeof CARD_KINDS)[number];
 

@@ -52,3 +52,8 @@ export function hasPlayer(game: Game, playerId: string): boolean {
 export function getGameDate(game: Game): string {
   return game.finishedAt ?? game.startedAt;
 }
+
+/** Returns the index of the hand with `handId`, or the index that a new hand would get. */
+export function getHandIndex(game: Game, handId: string): number {
+  return findHand(game, handId)?.index ?? game.hands.length;
+}

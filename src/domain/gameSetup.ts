@@ -17,7 +17,7 @@ export type SetupIssue =
   | { field: 'players' }
   | { field: 'firstDealerSeat' };
 
-export function isValidStartingTotal(total: number, rules: RuleSet): boolean {
+function isValidStartingTotal(total: number, rules: RuleSet): boolean {
   return (
     STARTING_TOTAL_SCHEMA.validate(total, STRICT_PREFERENCES).error === undefined && total < rules.target
   );

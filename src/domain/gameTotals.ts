@@ -17,7 +17,12 @@ export function calculateTotalsBeforeHand(game: Game, handIndex: number): Pair<n
 /** Returns the starting totals followed by the totals after each hand. */
 export function calculateRunningTotals(game: Game): Pair<number>[] {
   let totals = game.startingTotals;
-  return [totals, ...game.hands.map((hand) => (totals = addHand(totals, hand)))];
+  const runningTotals = [totals];
+  for (const hand of game.hands) {
+    totals = addHand(totals, hand);
+    runningTotals.push(totals);
+  }
+  return runningTotals;
 }
 
 /** Returns null when `totals` are equal. */

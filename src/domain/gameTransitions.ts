@@ -1,5 +1,5 @@
 import { calculateHandScore } from './calculateHandScore';
-import { findHand, type Game, type GameSetup, type Hand } from './game';
+import { getHandIndex, findHand, type Game, type GameSetup, type Hand } from './game';
 import { findDreamHandTeamIndex, findWinnerTeamIndex } from './gameOutcome';
 import type { HandIssue } from './handIssue';
 import { mapPair, type Pair } from './pair';
@@ -51,7 +51,7 @@ export function recomputeGame(game: Game, timestamp: string): Game {
 /** Extends `validateHand` with the rule that depends on the position of `handId` in `game`. */
 export function validateHandInGame(game: Game, handId: string, entries: Pair<TeamHand>): HandIssue[] {
   const issues = validateHand(entries, game.rulesSnapshot);
-  const handIndex = findHand(game, handId)?.index ?? game.hands.length;
+  const handIndex = getHandIndex(game, handId);
   const teamIndex = findDreamHandTeamIndex(entries);
   if (teamIndex !== null && handIndex < game.hands.length - 1) {
     issues.push({ teamIndex, field: 'specialHand', code: 'dreamHandNotLast' });
@@ -73,7 +73,7 @@ export function upsertHand(
   const hand: Hand = {
     id: handId,
     gameId: game.id,
-    index: existingHand?.index ?? game.hands.length,
+    index: getHandIndex(game, handId),
     entries: scoreEntries(entries, game.rulesSnapshot),
     createdAt: existingHand?.createdAt ?? timestamp,
   };

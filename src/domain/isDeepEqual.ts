@@ -1,10 +1,8 @@
-function isObject(value: unknown): value is Record<string, unknown> {
-  return typeof value === 'object' && value !== null;
-}
+import { isRecord } from './isRecord';
 
 /** Compares two JSON values, ignoring key order. */
 export function isDeepEqual(first: unknown, second: unknown): boolean {
-  if (!isObject(first) || !isObject(second)) return first === second;
+  if (!isRecord(first) || !isRecord(second)) return first === second;
   const keys = Object.keys(first);
   return (
     keys.length === Object.keys(second).length && keys.every((key) => isDeepEqual(first[key], second[key]))

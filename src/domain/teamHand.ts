@@ -11,7 +11,7 @@ import {
   EMPTY_MODERN_AMERICAN_TEAM_HAND,
   type ModernAmericanTeamHand,
 } from './modernAmerican/modernAmericanTeamHand';
-import type { RuleSet } from './ruleSet';
+import type { RuleSet, Variant } from './ruleSet';
 import type { WentOut } from './sharedTeamHand';
 
 /** What one team did in one hand. */
@@ -27,6 +27,11 @@ export type NumericField =
   | 'wildCanastas'
   | 'redThrees'
   | 'blackThrees';
+
+export const WENT_OUT_OPTIONS: Record<Variant, readonly WentOut[]> = {
+  classic: ['no', 'out', 'concealed'],
+  modernAmerican: ['no', 'out'],
+};
 
 export function createEmptyTeamHand(rules: RuleSet): TeamHand {
   return { ...(rules.variant === 'classic' ? EMPTY_CLASSIC_TEAM_HAND : EMPTY_MODERN_AMERICAN_TEAM_HAND) };

@@ -9,6 +9,7 @@ import {
   POINT_STEP,
   THREES_PER_COLOR,
 } from './sharedTeamHand';
+import { WENT_OUT_OPTIONS } from './teamHand';
 
 function createCountSchema(maxCount: number): Joi.NumberSchema {
   return Joi.number().integer().min(0).max(maxCount);
@@ -32,13 +33,13 @@ const sharedSchema = Joi.object({
 /** The type and range of each field. Rules that relate fields are in the variants' validation modules. */
 export const TEAM_HAND_SCHEMAS: Record<Variant, Joi.ObjectSchema> = {
   classic: sharedSchema.keys({
-    wentOut: Joi.valid('no', 'out', 'concealed'),
+    wentOut: Joi.valid(...WENT_OUT_OPTIONS.classic),
     melded: Joi.boolean(),
     wildCanastas: createCountSchema(MAX_CANASTA_COUNT),
     partnerHandPoints: cardPointsSchema,
   }),
   modernAmerican: sharedSchema.keys({
-    wentOut: Joi.valid('no', 'out'),
+    wentOut: Joi.valid(...WENT_OUT_OPTIONS.modernAmerican),
     melded: Joi.forbidden(),
     sevensCanastas: createCountSchema(1),
     acesCanastas: createCountSchema(1),

@@ -22,46 +22,51 @@ function createRangeSchema({ min, max, step }: RuleRange): Joi.NumberSchema {
   return Joi.number().min(min).max(max).multiple(step);
 }
 
-const bonus = createRangeSchema(RULE_RANGES.bonus);
-const cardValue = createRangeSchema(RULE_RANGES.cardValue);
-const minimum = createRangeSchema(RULE_RANGES.minimum);
+const bonusSchema = createRangeSchema(RULE_RANGES.bonus);
+const cardValueSchema = createRangeSchema(RULE_RANGES.cardValue);
+const minimumSchema = createRangeSchema(RULE_RANGES.minimum);
 
 const sharedSchema = Joi.object({
   target: createRangeSchema(RULE_RANGES.target),
-  naturalCanasta: bonus,
-  mixedCanasta: bonus,
-  goOut: bonus,
+  naturalCanasta: bonusSchema,
+  mixedCanasta: bonusSchema,
+  goOut: bonusSchema,
   canastasToGoOut: createRangeSchema(RULE_RANGES.canastasToGoOut),
-  joker: cardValue,
-  twoAce: cardValue,
-  highCard: cardValue,
-  lowCard: cardValue,
+  joker: cardValueSchema,
+  twoAce: cardValueSchema,
+  highCard: cardValueSchema,
+  lowCard: cardValueSchema,
 });
 
 export const RULE_SET_SCHEMAS: Record<Variant, Joi.ObjectSchema> = {
   classic: sharedSchema.keys({
     variant: Joi.valid('classic'),
-    redThree: bonus,
-    allFourRedThrees: bonus,
-    goOutConcealed: bonus,
-    minimums: { belowZero: minimum, below1500: minimum, below3000: minimum, atOrAbove: minimum },
+    redThree: bonusSchema,
+    allFourRedThrees: bonusSchema,
+    goOutConcealed: bonusSchema,
+    minimums: {
+      belowZero: minimumSchema,
+      below1500: minimumSchema,
+      below3000: minimumSchema,
+      atOrAbove: minimumSchema,
+    },
     redThreesRequireCanasta: Joi.boolean(),
-    wildCanastaBonus: bonus,
-    blackThreeInHandPoints: cardValue,
+    wildCanastaBonus: bonusSchema,
+    blackThreeInHandPoints: cardValueSchema,
   }),
   modernAmerican: sharedSchema.keys({
     variant: Joi.valid('modernAmerican'),
-    sevensCanasta: bonus,
-    acesCanasta: bonus,
-    wildCanastas: { mixed: bonus, allJokers: bonus, allTwos: bonus },
-    incompleteSevensPenalty: bonus,
-    incompleteAcesPenalty: bonus,
-    incompleteWildsPenalty: bonus,
-    heldSetPenalty: bonus,
-    threes: { one: bonus, two: bonus, three: bonus, four: bonus },
-    threeInHandPoints: cardValue,
-    minimums: { below3000: minimum, below5000: minimum, atOrAbove: minimum },
-    specialHands: Object.fromEntries(SPECIAL_HANDS.map((specialHand) => [specialHand, bonus])),
+    sevensCanasta: bonusSchema,
+    acesCanasta: bonusSchema,
+    wildCanastas: { mixed: bonusSchema, allJokers: bonusSchema, allTwos: bonusSchema },
+    incompleteSevensPenalty: bonusSchema,
+    incompleteAcesPenalty: bonusSchema,
+    incompleteWildsPenalty: bonusSchema,
+    heldSetPenalty: bonusSchema,
+    threes: { one: bonusSchema, two: bonusSchema, three: bonusSchema, four: bonusSchema },
+    threeInHandPoints: cardValueSchema,
+    minimums: { below3000: minimumSchema, below5000: minimumSchema, atOrAbove: minimumSchema },
+    specialHands: Object.fromEntries(SPECIAL_HANDS.map((specialHand) => [specialHand, bonusSchema])),
   }),
 };
 

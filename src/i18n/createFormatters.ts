@@ -1,4 +1,4 @@
-const MINUS_SIGN = '\u2212';
+export const MINUS_SIGN = '\u2212';
 
 export interface Formatters {
   formatNumber: (value: number) => string;

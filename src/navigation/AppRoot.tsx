@@ -9,7 +9,7 @@ import { RootNavigator } from './RootNavigator';
 /** Launches the store and loads the fonts behind the splash screen, then shows the first screen. */
 export function AppRoot() {
   const { t } = useI18n();
-  const { fonts, device } = useServices();
+  const { fonts, device, logFailure } = useServices();
   const actions = useActions();
   const launchStatus = useAppState((state) => state.launchStatus);
   const [areFontsSettled, setAreFontsSettled] = useState(false);
@@ -21,8 +21,11 @@ export function AppRoot() {
 
   useEffect(() => {
     // After a failure the app runs in the system font.
-    void fonts.registerFonts().finally(() => setAreFontsSettled(true));
-  }, [fonts]);
+    void fonts
+      .registerFonts()
+      .catch((error: unknown) => logFailure('registerFonts', error))
+      .finally(() => setAreFontsSettled(true));
+  }, [fonts, logFailure]);
 
   useEffect(() => {
     if (isSettled) device.hideSplashScreen();

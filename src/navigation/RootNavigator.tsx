@@ -25,12 +25,12 @@ import { TableViewScreen } from '../screens/tableView/TableViewScreen';
 import type { AppState } from '../store/AppState';
 import { selectEditableGame } from '../store/selectors';
 import { useAppStore } from '../store/StoreContext';
-import { IsSheetOpenContext } from '../ui/LightStatusBar';
 import { RADII } from '../ui/theme/metrics';
 import { useColors } from '../ui/theme/ThemeContext';
 import { createNavigationTheme } from './createNavigationTheme';
 import type { RootStackParams } from './routes';
 import { TabNavigator } from './TabNavigator';
+import { IsSheetOpenContext } from '../ui/IsSheetOpenContext';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 

@@ -8,7 +8,7 @@ interface GameParams {
 }
 
 /** The screen that replaces the Pro screen after a purchase. Without one, the Pro screen goes back. */
-export type ProDestination = 'GroupName' | 'HouseRules' | 'NewGame';
+type ProDestination = 'GroupName' | 'HouseRules' | 'NewGame';
 
 export type HistoryStackParams = {
   HistoryList: undefined;

@@ -13,6 +13,8 @@ export interface Services {
   files: FileService;
   fonts: FontService;
   device: DeviceService;
+  /** Records the cause of a failure that the user sees only as a general message. */
+  logFailure: (operationName: string, error: unknown) => void;
   getCurrentTime: () => Date;
   /** Returns a UUID. */
   createId: () => string;

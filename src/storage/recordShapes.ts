@@ -18,11 +18,12 @@ import {
   createPairCheck,
   createTemplateCheck,
   isBoolean,
-  isRecord,
   isString,
   isTimestamp,
   type ShapeCheck,
 } from './shapeChecks';
+import { WENT_OUT_OPTIONS } from '../domain/teamHand';
+import { isRecord } from '../domain/isRecord';
 
 const RULE_SET_CHECKS: Record<Variant, ShapeCheck> = {
   classic: createTemplateCheck(CLASSIC_RULES, { variant: createEnumCheck(['classic']) }),
@@ -33,10 +34,10 @@ const RULE_SET_CHECKS: Record<Variant, ShapeCheck> = {
 
 const TEAM_HAND_CHECKS: Record<Variant, ShapeCheck> = {
   classic: createTemplateCheck(EMPTY_CLASSIC_TEAM_HAND, {
-    wentOut: createEnumCheck(['no', 'out', 'concealed']),
+    wentOut: createEnumCheck(WENT_OUT_OPTIONS.classic),
   }),
   modernAmerican: createTemplateCheck(EMPTY_MODERN_AMERICAN_TEAM_HAND, {
-    wentOut: createEnumCheck(['no', 'out']),
+    wentOut: createEnumCheck(WENT_OUT_OPTIONS.modernAmerican),
     wildCanastaType: createEnumCheck(WILD_CANASTA_TYPES),
     specialHand: createEnumCheck([null, ...SPECIAL_HANDS]),
     // The presence of `melded` identifies a Classic hand.

@@ -1,11 +1,9 @@
+import { isRecord } from '../domain/isRecord';
+
 /** A structural check of a JSON value. It covers types only and is fast enough for every game at launch. */
 export type ShapeCheck = (value: unknown) => boolean;
 
 const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
-
-export function isRecord(value: unknown): value is Record<string, unknown> {
-  return typeof value === 'object' && value !== null;
-}
 
 export function isString(value: unknown): value is string {
   return typeof value === 'string';

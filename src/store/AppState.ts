@@ -2,7 +2,7 @@ import type { Game } from '../domain/game';
 import type { HandDraft } from '../domain/handDraft';
 import type { Profile } from '../domain/profile';
 
-export type LaunchStatus = 'loading' | 'ready' | 'readFailed' | 'profileUnreadable' | 'newerFormat';
+type LaunchStatus = 'loading' | 'ready' | 'readFailed' | 'profileUnreadable' | 'newerFormat';
 
 /** The most recent change to a hand, which can be reverted. */
 export interface UndoEntry {

@@ -13,7 +13,7 @@ type ReadError = { code: 'readFailed' };
 type ShareError = { code: 'shareFailed' };
 
 /** `writeFailed`: the file was shared, but `settings.lastBackupAt` could not be stored. */
-export type BackupError = ReadError | ShareError | { code: 'writeFailed' };
+type BackupError = ReadError | ShareError | { code: 'writeFailed' };
 
 /** No error changes any data. */
 export type PickBackupError = ReadError | BackupFileError;
@@ -25,10 +25,9 @@ export type PickBackupError = ReadError | BackupFileError;
 export type RestoreError = ReadError | { code: 'writeFailed' } | { code: 'conflict' };
 
 /** `noHands`: the group has no hand in a finished or active game. */
-export type ExportError = ReadError | ShareError | { code: 'noHands' };
+type ExportError = ReadError | ShareError | { code: 'noHands' };
 
-export interface BackupSummary {
-  gameCount: number;
+interface BackupSummary {
   /** The games that could not be read and are not in the file. */
   unreadableGameCount: number;
 }

@@ -2,7 +2,7 @@ import type { Game } from '../domain/game';
 import type { Profile, Settings } from '../domain/profile';
 import { updateSettings } from '../domain/profileTransitions';
 import type { Result } from '../domain/result';
-import { attempt } from '../storage/attempt';
+import { catchAsFailure } from '../storage/catchAsFailure';
 import { removeGame, removeGroupGames, writeGame } from '../storage/gameStorage';
 import { writeProfile } from '../storage/profileStorage';
 import { copyProfileToRecoveryKey } from '../storage/recoveryStorage';
@@ -22,7 +22,9 @@ export async function commitProfile(
   profile: Profile,
   stateChanges: Partial<AppState> = {},
 ): Promise<CommitResult> {
-  const result = await attempt('writeFailed', () => writeProfile(context.services.storage, profile));
+  const result = await catchAsFailure(context.services, 'writeFailed', () =>
+    writeProfile(context.services.storage, profile),
+  );
   if (result.ok) context.setState({ ...stateChanges, profile });
   return result;
 }
@@ -33,7 +35,9 @@ export async function commitRecoveredProfile(
   profile: Profile,
 ): Promise<CommitResult> {
   const { storage, createId } = context.services;
-  const copy = await attempt('writeFailed', () => copyProfileToRecoveryKey(storage, createId()));
+  const copy = await catchAsFailure(context.services, 'writeFailed', () =>
+    copyProfileToRecoveryKey(storage, createId()),
+  );
   return copy.ok ? commitProfile(context, profile) : copy;
 }
 
@@ -63,13 +67,17 @@ export async function commitGame(
   game: Game,
   stateChanges: Partial<AppState> = {},
 ): Promise<CommitResult> {
-  const result = await attempt('writeFailed', () => writeGame(context.services.storage, game));
+  const result = await catchAsFailure(context.services, 'writeFailed', () =>
+    writeGame(context.services.storage, game),
+  );
   if (result.ok) publishGames(context, [game], stateChanges);
   return result;
 }
 
 export async function commitGameRemoval(context: ActionContext, game: Game): Promise<CommitResult> {
-  const result = await attempt('writeFailed', () => removeGame(context.services.storage, game));
+  const result = await catchAsFailure(context.services, 'writeFailed', () =>
+    removeGame(context.services.storage, game),
+  );
   if (!result.ok) return result;
   const undoEntry = invalidateGames(context, [game]);
   context.setState((state) => ({ gamesByGroupId: omitGame(state.gamesByGroupId, game), undoEntry }));
@@ -80,7 +88,7 @@ export async function commitGameRemoval(context: ActionContext, game: Game): Pro
 export async function commitPendingGroupRemovals(context: ActionContext): Promise<CommitResult> {
   const { profile } = context.getState();
   if (profile === null || profile.deletedGroupIds.length === 0) return SUCCESS;
-  const removal = await attempt('writeFailed', () =>
+  const removal = await catchAsFailure(context.services, 'writeFailed', () =>
     removeGroupGames(context.services.storage, profile.deletedGroupIds),
   );
   return removal.ok ? commitProfile(context, { ...profile, deletedGroupIds: [] }) : removal;

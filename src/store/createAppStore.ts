@@ -38,8 +38,8 @@ export function createAppStore(services: Services): AppStore {
     getState: store.getState,
     setState: store.setState,
     enqueue,
-    gameLoader: createGameLoader(store, services.storage),
-    draftWriter: createDraftWriter(store, services.storage, enqueue),
+    gameLoader: createGameLoader(store, services),
+    draftWriter: createDraftWriter(store, services, enqueue),
   };
 
   const actions: AppActions = {

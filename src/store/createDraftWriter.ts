@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import { hasDraftChanges, type HandDraft } from '../domain/handDraft';
-import type { KeyValueStorage } from '../services/KeyValueStorage';
-import { attempt } from '../storage/attempt';
+import type { Services } from '../services/Services';
+import { catchAsFailure } from '../storage/catchAsFailure';
 import { removeDraft, writeDraft, type StoredDrafts } from '../storage/draftStorage';
 import type { ActionResult } from './AppActions';
 import type { AppState } from './AppState';
@@ -22,7 +22,7 @@ export interface DraftWriter {
 
 export function createDraftWriter(
   store: StoreApi<AppState>,
-  storage: KeyValueStorage,
+  services: Services,
   enqueue: Enqueue,
 ): DraftWriter {
   const storedDraftsByGameId = new Map<string, HandDraft | 'obsolete'>();
@@ -48,10 +48,10 @@ export function createDraftWriter(
     for (const gameId of [...gameIds].filter(isStorageOutdated)) {
       const draft = getChangedDraft(gameId);
       if (draft) {
-        await writeDraft(storage, draft);
+        await writeDraft(services.storage, draft);
         storedDraftsByGameId.set(gameId, draft);
       } else {
-        await removeDraft(storage, gameId);
+        await removeDraft(services.storage, gameId);
         storedDraftsByGameId.delete(gameId);
       }
     }
@@ -60,7 +60,7 @@ export function createDraftWriter(
   function flushDrafts(): Promise<ActionResult> {
     clearTimeout(debounceTimer);
     return enqueue(async () => {
-      const result = await attempt('writeFailed', writeOutdatedDrafts);
+      const result = await catchAsFailure(services, 'writeFailed', writeOutdatedDrafts);
       const hasDraftWriteFailed = !result.ok;
       if (hasDraftWriteFailed !== store.getState().hasDraftWriteFailed)
         store.setState({ hasDraftWriteFailed });

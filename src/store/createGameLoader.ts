@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { Result } from '../domain/result';
-import type { KeyValueStorage } from '../services/KeyValueStorage';
-import { attempt } from '../storage/attempt';
+import type { Services } from '../services/Services';
+import { catchAsFailure } from '../storage/catchAsFailure';
 import { readGames } from '../storage/gameStorage';
 import type { AppState } from './AppState';
 import { SUCCESS } from './commonResults';
@@ -17,12 +17,12 @@ export interface GameLoader {
   loadRemainingGames: () => Promise<LoadResult>;
 }
 
-export function createGameLoader(store: StoreApi<AppState>, storage: KeyValueStorage): GameLoader {
+export function createGameLoader(store: StoreApi<AppState>, services: Services): GameLoader {
   let remainingKeys: readonly string[] | null = null;
   let runningLoad: Promise<LoadResult> | null = null;
 
   async function loadGames(keys: readonly string[]): Promise<LoadResult> {
-    const result = await attempt('readFailed', () => readGames(storage, keys));
+    const result = await catchAsFailure(services, 'readFailed', () => readGames(services.storage, keys));
     runningLoad = null;
     if (!result.ok) {
       store.setState({ gameLoadStatus: 'failed' });

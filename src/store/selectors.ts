@@ -1,8 +1,10 @@
 import { CLASSIC_RULES } from '../domain/classic/classicRules';
 import type { Game } from '../domain/game';
+import type { HandDraft } from '../domain/handDraft';
 import type { Group, Player, Profile, Settings } from '../domain/profile';
 import type { RuleSet } from '../domain/ruleSet';
 import type { AppState } from './AppState';
+import { getGroupPlayers } from '../domain/profileTransitions';
 
 const NO_GAMES: readonly Game[] = [];
 
@@ -32,8 +34,7 @@ export function selectCurrentGroup(state: AppState): Group {
 
 /** Returns a new array, hidden players included, in creation order. Components wrap it in `useShallow`. */
 export function selectCurrentPlayers(state: AppState): Player[] {
-  const { players, settings } = selectProfile(state);
-  return players.filter((player) => player.groupId === settings.currentGroupId);
+  return getGroupPlayers(selectProfile(state), selectSettings(state).currentGroupId);
 }
 
 export function selectGroupGames(state: AppState, groupId: string): readonly Game[] {
@@ -71,4 +72,10 @@ export function selectNewGameRules(state: AppState): RuleSet {
 export function selectCanStartGame(state: AppState): boolean {
   const { groups, settings } = selectProfile(state);
   return settings.proUnlocked || groups[0]?.id === settings.currentGroupId;
+}
+
+export function selectDraft(state: AppState, gameId: string): HandDraft {
+  const draft = state.draftsByGameId[gameId];
+  if (!draft) throw new Error(`Draft not found: gameId=${gameId}`);
+  return draft;
 }

@@ -1,5 +1,4 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import X from 'lucide-react-native/icons/x';
 import { useI18n } from '../i18n/I18nContext';
 import { IconButton } from './IconButton';
 import { useGoBack } from './useGoBack';
@@ -9,10 +8,4 @@ export function BackButton({ onPress }: { onPress?: () => void }) {
   const goBack = useGoBack();
   const { t } = useI18n();
   return <IconButton label={t('common.back')} icon={ChevronLeft} onPress={onPress ?? goBack} />;
-}
-
-export function CloseButton() {
-  const goBack = useGoBack();
-  const { t } = useI18n();
-  return <IconButton label={t('common.close')} icon={X} onPress={goBack} />;
 }

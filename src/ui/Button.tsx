@@ -6,12 +6,11 @@ import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, RADII } from './theme/metrics';
 import { useColors } from './theme/ThemeContext';
 import { Touchable } from './Touchable';
 
-type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'plain';
+type ButtonVariant = 'primary' | 'secondary' | 'plain';
 
 const VARIANT_COLORS: Record<ButtonVariant, { background: ColorName | null; foreground: ColorName }> = {
   primary: { background: 'primary', foreground: 'onPrimary' },
   secondary: { background: 'surfaceMuted', foreground: 'text' },
-  danger: { background: 'dangerTint', foreground: 'danger' },
   plain: { background: null, foreground: 'primary' },
 };
 

@@ -15,10 +15,10 @@ export function Card({ children, style }: CardProps) {
 }
 
 /** A card with a divider between its child elements. */
-export function ListCard({ children, style }: CardProps) {
+export function ListCard({ children }: PropsWithChildren) {
   const colors = useColors();
   return (
-    <Card style={style}>
+    <Card>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((child, index) => (

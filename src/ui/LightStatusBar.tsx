@@ -1,8 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { createContext, use, useState } from 'react';
-
-export const IsSheetOpenContext = createContext(false);
+import { use, useState } from 'react';
+import { IsSheetOpenContext } from './IsSheetOpenContext';
 
 /** Makes the status bar readable on the brand gradient while the screen is focused or under a sheet. */
 export function LightStatusBar() {

@@ -8,7 +8,7 @@ import { MAX_FONT_SCALE, TYPOGRAPHY } from './theme/typography';
 
 type InputProps = ComponentProps<typeof TextInput>;
 
-interface TextFieldProps extends Omit<InputProps, 'aria-label' | 'onFocus' | 'onBlur'> {
+interface TextFieldProps extends Omit<InputProps, 'aria-label' | 'onFocus' | 'onBlur' | 'style'> {
   /** The accessible name. */
   label: string;
   errorMessage?: string | null;
@@ -29,7 +29,7 @@ export function BareTextInput({ style, ...inputProps }: InputProps) {
   );
 }
 
-export function TextField({ label, errorMessage, trailing, style, ...inputProps }: TextFieldProps) {
+export function TextField({ label, errorMessage, trailing, ...inputProps }: TextFieldProps) {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -39,7 +39,7 @@ export function TextField({ label, errorMessage, trailing, style, ...inputProps 
           aria-label={label}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[styles.input, style]}
+          style={styles.input}
           {...inputProps}
         />
         {trailing}

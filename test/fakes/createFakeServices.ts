@@ -6,7 +6,7 @@ import { createFakeFonts } from './createFakeFonts';
 import { createFakePurchases, type FakePurchases } from './createFakePurchases';
 import { createFakeStorage, type FakeStorage } from './createFakeStorage';
 
-export const INITIAL_TIME = '2026-03-14T12:00:00.000Z';
+const INITIAL_TIME = '2026-03-14T12:00:00.000Z';
 
 export interface FakeServices extends Services {
   storage: FakeStorage;
@@ -14,6 +14,7 @@ export interface FakeServices extends Services {
   dialogs: FakeDialogs;
   files: FakeFiles;
   device: FakeDevice;
+  loggedFailures: { operationName: string; error: unknown }[];
   /** The clock stands still at `INITIAL_TIME` until it is set. */
   setCurrentTime: (timestamp: string) => void;
   /** `getRandomNumber` returns 0 until it is set. */
@@ -31,6 +32,7 @@ function createId(): string {
 export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeServices {
   let currentTime = INITIAL_TIME;
   let currentRandomNumber = 0;
+  const loggedFailures: FakeServices['loggedFailures'] = [];
 
   return {
     storage: createFakeStorage(),
@@ -39,6 +41,10 @@ export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeS
     files: createFakeFiles(),
     fonts: createFakeFonts(),
     device: createFakeDevice(),
+    loggedFailures,
+    logFailure: (operationName, error) => {
+      loggedFailures.push({ operationName, error });
+    },
     createId,
     getCurrentTime: () => new Date(currentTime),
     getRandomNumber: () => currentRandomNumber,

@@ -1,13 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { MODERN_AMERICAN_RULES } from '../../src/domain/modernAmerican/modernAmericanRules';
 import { getLiveScores, openModernAmericanHandEntry, openScoreboard, saveHand } from '../handActions';
-import { getHandRows, getNames } from '../screenQueries';
+import { getHandRows, getAccessibleNames } from '../screenQueries';
 import { increaseStepper, pressButton } from '../userActions';
 
 test('the form offers neither a concealed going-out nor the Melded switch', async () => {
   await openModernAmericanHandEntry();
 
-  expect(getNames(/^Team A, Going out: /)).toEqual(['Team A, Going out: No', 'Team A, Going out: Out']);
+  expect(getAccessibleNames(/^Team A, Going out: /)).toEqual([
+    'Team A, Going out: No',
+    'Team A, Going out: Out',
+  ]);
   expect(screen.queryByLabelText('Team A, Melded')).toBeNull();
 });
 
@@ -48,5 +51,5 @@ test('the Card Counter values a three in hand at 5', async () => {
 test('the scoreboard shows the minimums of Modern American', async () => {
   await openScoreboard({ rulesSnapshot: MODERN_AMERICAN_RULES, startingTotals: [2995, 3000] });
 
-  expect(getNames(/opens with/)).toEqual(['Team A opens with 125', 'Team B opens with 155']);
+  expect(getAccessibleNames(/opens with/)).toEqual(['Team A opens with 125', 'Team B opens with 155']);
 });

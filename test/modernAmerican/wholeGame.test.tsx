@@ -3,7 +3,7 @@ import { MODERN_AMERICAN_RULES } from '../../src/domain/modernAmerican/modernAme
 import { buildGroup, buildProfile } from '../builders';
 import { saveHand } from '../handActions';
 import { relaunchApp } from '../renderApp';
-import { getNames, getTotals } from '../screenQueries';
+import { getAccessibleNames, getTotals } from '../screenQueries';
 import { openNewGame, startGame } from '../newGameActions';
 import { enterNumber, increaseStepper, openTab, pressButton, pressRadio } from '../userActions';
 
@@ -51,13 +51,13 @@ test('a game runs from New Game, across a relaunch, to a win at 8,500 and into H
   await playHand(enterSpecialMelds);
   await relaunchApp(services);
   expect(getTotals()).toEqual(['Team A: 5,180', 'Team B: −2,730']);
-  expect(getNames(/opens with/)).toEqual(['Team A opens with 180', 'Team B opens with 125']);
+  expect(getAccessibleNames(/opens with/)).toEqual(['Team A opens with 180', 'Team B opens with 125']);
 
   await playHand(enterSpecialHand);
   expect(screen.getByRole('heading', { name: 'Winner: Team A' })).toBeOnTheScreen();
 
   await openTab('History');
-  expect(getNames(/Winner: /)).toEqual([
+  expect(getAccessibleNames(/Winner: /)).toEqual([
     'Mar 14, 2026, Team A: 8,680, Team B: −2,730, Winner: Team A, Modern American',
   ]);
 });

@@ -5,7 +5,7 @@ import { createPickedFile } from '../fakes/createFakeFiles';
 import { backUpStore, createBackupText, pickBackupText, planBackupText } from './backupHelpers';
 import {
   createSeededStorage,
-  launchCompletely,
+  launchStoreAndLoadGames,
   launchEmptyStore,
   launchStore,
   launchWithSuspendedGame,
@@ -68,11 +68,11 @@ describe('creating a backup', () => {
   test('reports an unreadable game that it leaves out', async () => {
     const storage = createSeededStorage({ games: [buildGame()] });
     storage.values.set('v1/game/group-1/2026-01-01T00:00:00.000Z/broken', '{');
-    const store = await launchCompletely(storage);
+    const store = await launchStoreAndLoadGames(storage);
 
     expect(await store.actions.createBackup()).toEqual({
       ok: true,
-      value: { gameCount: 1, unreadableGameCount: 1 },
+      value: { unreadableGameCount: 1 },
     });
   });
 });

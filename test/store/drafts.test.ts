@@ -5,7 +5,7 @@ import { buildEntries, buildGame, buildModernAmericanTeamHand } from '../builder
 import {
   buildNewestGames,
   createSeededStorage,
-  launchOnStorage,
+  launchStoreOnStorage,
   launchStore,
   relaunchStore,
 } from './launchStore';
@@ -93,7 +93,7 @@ test('brings back a half-entered hand after a relaunch', async () => {
 test('has the draft of an old game at the first render', async () => {
   const storage = createSeededStorage({ games: [GAME, ...buildNewestGames()], drafts: [DRAFT] });
 
-  expect(getDraft(await launchOnStorage(storage))).toEqual(DRAFT);
+  expect(getDraft(await launchStoreOnStorage(storage))).toEqual(DRAFT);
 });
 
 test.each([

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { calculateTotals } from '../../src/domain/gameTotals';
 import { createFakeStorage } from '../fakes/createFakeStorage';
 import { backUpStore, restoreBackupText, selectRecords } from './backupHelpers';
-import { launchCompletely, launchEmptyStore } from './launchStore';
+import { launchStoreAndLoadGames, launchEmptyStore } from './launchStore';
 
 // The fixtures stand for data on users' phones. They never change: a new format gets new fixtures.
 function readFixture(name) {
@@ -12,7 +12,7 @@ function readFixture(name) {
 
 function launchStoredFixture() {
   const entries = Object.entries(JSON.parse(readFixture('storage.json')));
-  return launchCompletely(
+  return launchStoreAndLoadGames(
     createFakeStorage(new Map(entries.map(([key, value]) => [key, JSON.stringify(value)]))),
   );
 }

@@ -11,9 +11,9 @@ import { createFakeStorage } from '../fakes/createFakeStorage';
 import {
   buildNewestGames,
   createSeededStorage,
-  launchCompletely,
+  launchStoreAndLoadGames,
   launchEmptyStore,
-  launchOnStorage,
+  launchStoreOnStorage,
   launchStore,
   launchWithSuspendedGame,
   listRecoveryValues,
@@ -33,7 +33,7 @@ describe('first launch', () => {
     const storage = createFakeStorage();
     storage.failWrites();
 
-    const store = await launchCompletely(storage);
+    const store = await launchStoreAndLoadGames(storage);
 
     expect(store.getState().launchStatus).toBe('ready');
   });
@@ -98,7 +98,7 @@ describe('failed reads', () => {
     const olderGames = [buildFinishedGame({ id: 'older-1' }), buildFinishedGame({ id: 'older-2' })];
     const storage = createSeededStorage({ games: [...olderGames, ...buildNewestGames()] });
     storage.failReads((key) => key.includes('older'));
-    return launchCompletely(storage);
+    return launchStoreAndLoadGames(storage);
   }
 
   test.each([
@@ -109,7 +109,7 @@ describe('failed reads', () => {
     const storage = createSeededStorage({ games: buildNewestGames() });
     storage.failReads(matchesKey);
 
-    const store = await launchCompletely(storage);
+    const store = await launchStoreAndLoadGames(storage);
 
     expect(store.getState()).toMatchObject({ launchStatus: 'readFailed', profile: null });
   });
@@ -117,7 +117,7 @@ describe('failed reads', () => {
   test('opens the stored data on a retry', async () => {
     const storage = createSeededStorage();
     storage.failReads();
-    const store = await launchOnStorage(storage);
+    const store = await launchStoreOnStorage(storage);
 
     storage.clearFailures();
     await store.actions.launch('My group');
@@ -153,7 +153,7 @@ describe('failed reads', () => {
     const storage = createSeededStorage({ games: buildNewestGames() });
     storage.failReads((key) => key.endsWith('newest-3'));
 
-    const store = await launchCompletely(storage);
+    const store = await launchStoreAndLoadGames(storage);
 
     expect(store.getState().unreadableGameKeys).toEqual([
       'v1/game/group-1/2026-03-02T03:00:00.000Z/newest-3',
@@ -184,14 +184,14 @@ describe('unreadable game', () => {
     ['a wrong hand index', encodeGame({ hands: game.hands.slice(1) })],
     ['the ID of another game', encodeGame({ id: 'other' })],
   ])('is reported and not loaded for %s', async (_, value) => {
-    const store = await launchCompletely(createStorageWithGameValue(value));
+    const store = await launchStoreAndLoadGames(createStorageWithGameValue(value));
 
     expect(store.getState().unreadableGameKeys).toEqual([getGameKey(game)]);
     expect(listGameIds(store)).toEqual([]);
   });
 
   test('stays in storage while play continues', async () => {
-    const store = await launchCompletely(createStorageWithGameValue('{"broken'));
+    const store = await launchStoreAndLoadGames(createStorageWithGameValue('{"broken'));
 
     await store.actions.startGame(buildGameSetup());
 
@@ -199,13 +199,13 @@ describe('unreadable game', () => {
   });
 
   test('blocks deleting a player who may be in it', async () => {
-    const store = await launchCompletely(createStorageWithGameValue('{"broken'));
+    const store = await launchStoreAndLoadGames(createStorageWithGameValue('{"broken'));
 
     expect(await store.actions.deletePlayer('ann')).toEqual({ ok: false, error: { code: 'playerHasGames' } });
   });
 
   test('is not assumed for a value padded with whitespace', async () => {
-    const store = await launchCompletely(createStorageWithGameValue(`${encodeGame({})}    `));
+    const store = await launchStoreAndLoadGames(createStorageWithGameValue(`${encodeGame({})}    `));
 
     expect(listGameIds(store)).toEqual(['game-1']);
   });
@@ -216,7 +216,7 @@ describe('unreadable profile', () => {
     const storage = createSeededStorage({ games: [buildFinishedGame()] });
     if (value === null) storage.values.delete(PROFILE_KEY);
     else storage.values.set(PROFILE_KEY, value);
-    return launchOnStorage(storage);
+    return launchStoreOnStorage(storage);
   }
 
   test.each([
@@ -278,7 +278,7 @@ test('reports a newer format without a write', async () => {
   const storage = createSeededStorage();
   storage.values.set('v2/profile', '{}');
 
-  const store = await launchCompletely(storage);
+  const store = await launchStoreAndLoadGames(storage);
 
   expect(store.getState().launchStatus).toBe('newerFormat');
   expect(storage.counters.writeCount).toBe(0);

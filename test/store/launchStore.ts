@@ -21,34 +21,34 @@ export function createSeededStorage(data: StoredData = {}): FakeStorage {
 }
 
 /** Resolves at the first render; older games may still be loading. */
-export async function launchOnStorage(storage: FakeStorage) {
+export async function launchStoreOnStorage(storage: FakeStorage) {
   const services = createFakeServices({ storage });
   const store = createAppStore(services);
   await store.actions.launch('My group');
   return { ...store, services, storage };
 }
 
-export type TestStore = Awaited<ReturnType<typeof launchOnStorage>>;
+export type TestStore = Awaited<ReturnType<typeof launchStoreOnStorage>>;
 
 /** Resolves when all games are loaded and the clean-up that the launch queued has ended. */
-export async function launchCompletely(storage: FakeStorage): Promise<TestStore> {
-  const store = await launchOnStorage(storage);
+export async function launchStoreAndLoadGames(storage: FakeStorage): Promise<TestStore> {
+  const store = await launchStoreOnStorage(storage);
   await store.actions.waitUntilGamesLoaded();
   await store.actions.flushDrafts();
   return store;
 }
 
 export function launchStore(data: StoredData = {}): Promise<TestStore> {
-  return launchCompletely(createSeededStorage(data));
+  return launchStoreAndLoadGames(createSeededStorage(data));
 }
 
 export function launchEmptyStore(): Promise<TestStore> {
-  return launchCompletely(createFakeStorage());
+  return launchStoreAndLoadGames(createFakeStorage());
 }
 
 /** Launches a new store on a copy of what `store` has written so far. */
 export function relaunchStore(store: TestStore): Promise<TestStore> {
-  return launchCompletely(createFakeStorage(new Map(store.storage.values)));
+  return launchStoreAndLoadGames(createFakeStorage(new Map(store.storage.values)));
 }
 
 /** Returns finished games that fill the first read of a launch, so any older game loads afterwards. */
@@ -65,7 +65,7 @@ export function buildNewestGames(): Game[] {
 export async function launchWithSuspendedGame(olderGame: Game, { games = [], ...data }: StoredData = {}) {
   const storage = createSeededStorage({ ...data, games: [olderGame, ...buildNewestGames(), ...games] });
   const resumeReads = storage.suspendReads((key) => key === getGameKey(olderGame));
-  return { ...(await launchOnStorage(storage)), resumeReads };
+  return { ...(await launchStoreOnStorage(storage)), resumeReads };
 }
 
 export function requireValue<Value>(result: Result<Value | null, unknown>): Value {

@@ -1,6 +1,6 @@
 import { selectIsPro, selectSettings } from '../../src/store/selectors';
 import { createFakeStorage } from '../fakes/createFakeStorage';
-import { launchOnStorage, launchStore, PRO_PROFILE, relaunchStore } from './launchStore';
+import { launchStoreOnStorage, launchStore, PRO_PROFILE, relaunchStore } from './launchStore';
 
 test('loads the product from the purchase service', async () => {
   const store = await launchStore();
@@ -71,7 +71,7 @@ test('leaves the transaction unfinished when the write fails', async () => {
 });
 
 test('leaves the transaction unfinished while the profile is unreadable', async () => {
-  const store = await launchOnStorage(createFakeStorage(new Map([['v1/profile', '{']])));
+  const store = await launchStoreOnStorage(createFakeStorage(new Map([['v1/profile', '{']])));
   store.actions.subscribeToPurchases();
 
   expect(await store.services.purchases.completePurchase()).toBe(false);

@@ -18,9 +18,9 @@ import {
 import { createBackupText, planBackupText, restoreBackupText, selectRecords } from './backupHelpers';
 import {
   createSeededStorage,
-  launchCompletely,
+  launchStoreAndLoadGames,
   launchEmptyStore,
-  launchOnStorage,
+  launchStoreOnStorage,
   launchStore,
   listRecoveryValues,
   relaunchStore,
@@ -266,7 +266,7 @@ describe('over an unreadable game', () => {
   }
 
   test('replaces it with the version from the backup', async () => {
-    const store = await launchCompletely(createStorageWithBrokenGame());
+    const store = await launchStoreAndLoadGames(createStorageWithBrokenGame());
 
     await restoreBackupText(store, await createBackupText({ games: [game] }));
 
@@ -274,7 +274,7 @@ describe('over an unreadable game', () => {
   });
 
   test('copies its text to a recovery key', async () => {
-    const store = await launchCompletely(createStorageWithBrokenGame());
+    const store = await launchStoreAndLoadGames(createStorageWithBrokenGame());
 
     await restoreBackupText(store, await createBackupText({ games: [game] }));
 
@@ -284,7 +284,7 @@ describe('over an unreadable game', () => {
   test('leaves it when its text cannot be read', async () => {
     const storage = createStorageWithBrokenGame();
     storage.failReads(isGameKey);
-    const store = await launchCompletely(storage);
+    const store = await launchStoreAndLoadGames(storage);
 
     await restoreBackupText(store, await createBackupText({ games: [game] }));
 
@@ -296,7 +296,7 @@ describe('over an unreadable profile', () => {
   function launchWithBrokenProfile(games = []) {
     const storage = createSeededStorage({ games });
     storage.values.set(PROFILE_KEY, '{"broken');
-    return launchOnStorage(storage);
+    return launchStoreOnStorage(storage);
   }
 
   test('opens the app with the restored data', async () => {

@@ -11,7 +11,7 @@ export const COUNTED_TASK_SCENARIOS: Scenario[] = [
     async run(app, t) {
       const aces = createTeamSteps(app, t, 'Aces');
       const jokers = createTeamSteps(app, t, 'Jokers');
-      await app.tap(t('scoreboard.addHand'));
+      await app.tapControl(t('scoreboard.addHand'));
       await aces.goOut();
       await app.checkNoScroll(getFieldName(t, 'Aces', 'partnerHandPoints'));
       await aces.increaseCount('naturalCanastas', 2);
@@ -21,14 +21,14 @@ export const COUNTED_TASK_SCENARIOS: Scenario[] = [
       await jokers.selectOption('redThrees', '1');
       await aces.enterPoints('meldedPoints', 285);
       for (const points of [140, 65]) {
-        await app.tap(t('keypad.next'));
+        await app.tapControl(t('keypad.next'));
         await typeDigits(app, points);
       }
-      await app.capture(
+      await app.captureScreen(
         'hand-entry-reference',
         t('handEntry.liveTotal', { team: 'Jokers', score: '+475', total: 2085 }),
       );
-      await app.tap(t('handEntry.save'));
+      await app.tapControl(t('handEntry.save'));
       await app.waitForText(t('scoreboard.teamTotal', { team: 'Aces', total: 5505 }));
     },
   },
@@ -37,11 +37,11 @@ export const COUNTED_TASK_SCENARIOS: Scenario[] = [
     options: { data: 'sample' },
     forbidsScrolling: true,
     async run(app, t) {
-      await app.tap(getHandRowName(t, 1));
-      await app.capture('hand-entry-edit', t('scoreboard.deleteHand'));
+      await app.tapControl(getHandRowName(t, 1));
+      await app.captureScreen('hand-entry-edit', t('scoreboard.deleteHand'));
       await createTeamSteps(app, t, 'Aces').enterPoints('meldedPoints', 315);
-      await app.tap(t('handEntry.save'));
-      await app.capture('undo-after-edit', t('undo.edited', { number: 1 }));
+      await app.tapControl(t('handEntry.save'));
+      await app.captureScreen('undo-after-edit', t('undo.edited', { number: 1 }));
     },
   },
   {
@@ -49,19 +49,19 @@ export const COUNTED_TASK_SCENARIOS: Scenario[] = [
     options: { data: 'empty' },
     forbidsScrolling: true,
     async run(app, t) {
-      await app.tap(t('play.addPlayers'));
-      await app.capture('players-empty', t('players.emptyTitle'));
+      await app.tapControl(t('play.addPlayers'));
+      await app.captureScreen('players-empty', t('players.emptyTitle'));
       for (const [index, name] of ['Ann', 'Ben', 'Cara', 'Dan'].entries()) {
         await app.checkNoScroll(t('players.nameLabel'), 'textbox');
         await app.submitText(name);
         await app.waitForText(t('players.playerCount', { count: index + 1 }));
-        if (index === 1) await app.capture('players-two', name);
+        if (index === 1) await app.captureScreen('players-two', name);
       }
-      await app.capture('players-four', t('players.startGame'));
-      await app.tap(t('players.startGame'));
-      await app.capture('new-game-preselected', t('newGame.start'));
-      await app.tap(t('newGame.start'));
-      await app.capture('scoreboard-empty', t('scoreboard.emptyTitle'));
+      await app.captureScreen('players-four', t('players.startGame'));
+      await app.tapControl(t('players.startGame'));
+      await app.captureScreen('new-game-preselected', t('newGame.start'));
+      await app.tapControl(t('newGame.start'));
+      await app.captureScreen('scoreboard-empty', t('scoreboard.emptyTitle'));
     },
   },
 ];

@@ -5,53 +5,53 @@ export const FAILURE_SCENARIOS: Scenario[] = [
   {
     name: 'launch-read-failed',
     options: { fault: 'readFails' },
-    run: (app, t) => app.capture('launch-read-failed', t('launch.readFailedTitle')),
+    run: (app, t) => app.captureScreen('launch-read-failed', t('launch.readFailedTitle')),
   },
   {
     name: 'launch-newer-format',
     options: { fault: 'newerFormat' },
-    run: (app, t) => app.capture('launch-newer-format', t('launch.newerFormatTitle')),
+    run: (app, t) => app.captureScreen('launch-newer-format', t('launch.newerFormatTitle')),
   },
   {
     name: 'launch-unreadable-profile',
     options: { fault: 'unreadableProfile' },
     coverage: 'narrow',
     async run(app, t) {
-      await app.capture('launch-unreadable-profile', t('launch.profileUnreadableTitle'));
-      await app.tap(t('launch.startOver'));
-      await app.capture('start-over-dialog', t('launch.startOverMessage'));
+      await app.captureScreen('launch-unreadable-profile', t('launch.profileUnreadableTitle'));
+      await app.tapControl(t('launch.startOver'));
+      await app.captureScreen('start-over-dialog', t('launch.startOverMessage'));
     },
   },
   {
     name: 'failure-crash',
     options: { data: 'tie', fault: 'crash' },
     expectedError: /Injected fault/,
-    run: (app, t) => app.capture('crash', t('crash.title')),
+    run: (app, t) => app.captureScreen('crash', t('crash.title')),
   },
   {
     name: 'failure-unreadable-game',
     options: { data: 'history', fault: 'unreadableGame' },
     async run(app, t) {
-      await app.tap(t('tabs.history'), 'tab');
-      await app.capture('history-unreadable-game', t('launch.unreadableGames', { count: 1 }));
+      await app.tapControl(t('tabs.history'), 'tab');
+      await app.captureScreen('history-unreadable-game', t('launch.unreadableGames', { count: 1 }));
       await openSetting(app, t, t('backup.create'));
-      await app.capture('backup-incomplete-dialog', t('backup.gamesLeftOut', { count: 1 }));
+      await app.captureScreen('backup-incomplete-dialog', t('backup.gamesLeftOut', { count: 1 }));
     },
   },
   {
     name: 'failure-save',
     options: { data: 'tie', fault: 'writeFails' },
     async run(app, t) {
-      await app.tap(t('tabs.players'), 'tab');
+      await app.tapControl(t('tabs.players'), 'tab');
       await app.fillText(t('players.nameLabel'), 'Ann');
-      await app.tap(t('players.add'));
-      await app.capture('players-save-failed', t('errors.writeFailed'));
-      await app.tap(t('tabs.play'), 'tab');
-      await app.tap(t('scoreboard.addHand'));
+      await app.tapControl(t('players.add'));
+      await app.captureScreen('players-save-failed', t('errors.writeFailed'));
+      await app.tapControl(t('tabs.play'), 'tab');
+      await app.tapControl(t('scoreboard.addHand'));
       await createTeamSteps(app, t, 'Aces').enterPoints('meldedPoints', 95);
-      await app.capture('hand-entry-draft-failed', t('handEntry.draftNotStored'));
-      await app.tap(t('handEntry.save'));
-      await app.capture('hand-entry-save-failed', t('errors.writeFailed'));
+      await app.captureScreen('hand-entry-draft-failed', t('handEntry.draftNotStored'));
+      await app.tapControl(t('handEntry.save'));
+      await app.captureScreen('hand-entry-save-failed', t('errors.writeFailed'));
     },
   },
   ...(
@@ -63,10 +63,10 @@ export const FAILURE_SCENARIOS: Scenario[] = [
     name: `failure-history-${state}`,
     options: { data: 'history', pro: '1', fault },
     async run(app, t) {
-      await app.tap(t('tabs.history'), 'tab');
-      await app.capture(`history-${state}`, t(expectedTextKey));
+      await app.tapControl(t('tabs.history'), 'tab');
+      await app.captureScreen(`history-${state}`, t(expectedTextKey));
       await openLeaderboard(app, t);
-      await app.capture(`leaderboard-${state}`, t(expectedTextKey));
+      await app.captureScreen(`leaderboard-${state}`, t(expectedTextKey));
     },
   })),
   ...(
@@ -79,8 +79,8 @@ export const FAILURE_SCENARIOS: Scenario[] = [
     options: { data: 'history', fault },
     async run(app, t) {
       await openNewestGame(app, t);
-      await app.tap(t('common.share'));
-      await app.capture(`share-preview-${state}`, t(expectedTextKey));
+      await app.tapControl(t('common.share'));
+      await app.captureScreen(`share-preview-${state}`, t(expectedTextKey));
     },
   })),
   {
@@ -88,13 +88,13 @@ export const FAILURE_SCENARIOS: Scenario[] = [
     options: { data: 'history', fault: 'shareFails' },
     async run(app, t) {
       await openSetting(app, t, t('backup.create'));
-      await app.capture('backup-failed-dialog', t('backup.failed'));
+      await app.captureScreen('backup-failed-dialog', t('backup.failed'));
       await app.tapDialogButton(t('common.ok'));
       await openNewestGame(app, t);
-      await app.tap(t('common.share'));
+      await app.tapControl(t('common.share'));
       await app.waitForText(t('sharePreview.removeWatermark'));
-      await app.tap(t('common.share'));
-      await app.capture('share-preview-share-failed', t('sharePreview.shareFailed'));
+      await app.tapControl(t('common.share'));
+      await app.captureScreen('share-preview-share-failed', t('sharePreview.shareFailed'));
     },
   },
 ];

@@ -36,8 +36,10 @@ function createPurchaseScenario(state: (typeof PURCHASE_STATES)[number]): Scenar
       await openSetting(app, t, t('pro.title'));
       await app.waitForText(t('pro.tagline'));
       if ('action' in state)
-        await app.tap(state.action === 'buy' ? t('pro.buyForPrice', { price: ANY }) : t('pro.restore'));
-      await app.capture(state.name, t(state.expectedTextKey, { message: ANY }));
+        await app.tapControl(
+          state.action === 'buy' ? t('pro.buyForPrice', { price: ANY }) : t('pro.restore'),
+        );
+      await app.captureScreen(state.name, t(state.expectedTextKey, { message: ANY }));
     },
   };
 }
@@ -49,9 +51,9 @@ export const PRO_SCENARIOS: Scenario[] = [
     options: { data: 'empty' },
     async run(app, t) {
       await openSetting(app, t, t('pro.title'));
-      await app.tap(t('pro.buyForPrice', { price: ANY }));
-      await app.tap(ANY + t('pro.unlocked'));
-      await app.capture('pro-unlocked', t('common.done'));
+      await app.tapControl(t('pro.buyForPrice', { price: ANY }));
+      await app.tapControl(ANY + t('pro.unlocked'));
+      await app.captureScreen('pro-unlocked', t('common.done'));
     },
   },
   {
@@ -59,8 +61,8 @@ export const PRO_SCENARIOS: Scenario[] = [
     options: { fault: 'writeFails' },
     async run(app, t) {
       await openSetting(app, t, t('pro.title'));
-      await app.tap(t('pro.buyForPrice', { price: ANY }));
-      await app.capture('pro-not-stored', t('pro.outcomes.notStored'));
+      await app.tapControl(t('pro.buyForPrice', { price: ANY }));
+      await app.captureScreen('pro-not-stored', t('pro.outcomes.notStored'));
     },
   },
   {
@@ -70,11 +72,14 @@ export const PRO_SCENARIOS: Scenario[] = [
     async run(app, t) {
       await openSetting(app, t, t('houseRules.title'));
       await app.fillText(ANY + t('rules.target') + ANY, '7500');
-      await app.capture('house-rules-changed', t('houseRules.save'));
+      await app.captureScreen('house-rules-changed', t('houseRules.save'));
       await app.fillText(ANY + t('rules.naturalCanasta') + ANY, '503');
-      await app.tap(t('houseRules.save'));
-      await app.capture('house-rules-error', t('houseRules.rangeError', { min: 0, max: 10_000, step: 5 }));
-      await app.captureEnd('house-rules-end');
+      await app.tapControl(t('houseRules.save'));
+      await app.captureScreen(
+        'house-rules-error',
+        t('houseRules.rangeError', { min: 0, max: 10_000, step: 5 }),
+      );
+      await app.captureScreenEnd('house-rules-end');
     },
   },
 ];

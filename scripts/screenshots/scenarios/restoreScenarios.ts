@@ -43,20 +43,20 @@ export const RESTORE_SCENARIOS: Scenario[] = [
     coverage: 'narrow',
     async run(app, t) {
       await openSetting(app, t, t('restore.title'));
-      await app.capture('restore-intro', t('restore.introTitle'));
+      await app.captureScreen('restore-intro', t('restore.introTitle'));
       let buttonName: string = t('restore.chooseFile');
       for (const { name, code, text } of REJECTED_FILES) {
         await app.pickFile(buttonName, text);
-        await app.capture(`restore-rejected-${name}`, t(`restore.rejections.${code}.title`));
+        await app.captureScreen(`restore-rejected-${name}`, t(`restore.rejections.${code}.title`));
         buttonName = t('restore.chooseAnotherFile');
       }
       await app.pickFile(buttonName, BACKUP_TEXT);
-      await app.capture('restore-preview', t('restore.previewMessage'));
-      await app.tap(t('restore.confirm'));
-      await app.capture('restore-done', t('restore.restoredTitle'));
-      await app.tap(t('common.done'));
+      await app.captureScreen('restore-preview', t('restore.previewMessage'));
+      await app.tapControl(t('restore.confirm'));
+      await app.captureScreen('restore-done', t('restore.restoredTitle'));
+      await app.tapControl(t('common.done'));
       await pickBackup(app, t);
-      await app.capture('restore-up-to-date', t('restore.upToDateTitle'));
+      await app.captureScreen('restore-up-to-date', t('restore.upToDateTitle'));
     },
   },
   {
@@ -64,11 +64,11 @@ export const RESTORE_SCENARIOS: Scenario[] = [
     options: { data: 'tie' },
     coverage: 'narrow',
     async run(app, t) {
-      await app.tap(t('tabs.settings'), 'tab');
+      await app.tapControl(t('tabs.settings'), 'tab');
       const download = await app.shareFile(t('backup.create') + ANY);
       await pickBackup(app, t, createConflictingBackup(readFileSync(await download.path(), 'utf8')));
-      await app.capture('restore-conflict', t('restore.chooseGame'));
-      await app.captureEnd('restore-conflict-end');
+      await app.captureScreen('restore-conflict', t('restore.chooseGame'));
+      await app.captureScreenEnd('restore-conflict-end');
     },
   },
   ...(
@@ -82,7 +82,7 @@ export const RESTORE_SCENARIOS: Scenario[] = [
     options: { data: 'history', fault },
     async run(app, t) {
       await pickBackup(app, t);
-      await app.capture(name, t(expectedTextKey));
+      await app.captureScreen(name, t(expectedTextKey));
     },
   })),
   ...(
@@ -95,8 +95,8 @@ export const RESTORE_SCENARIOS: Scenario[] = [
     options: { fault },
     async run(app, t) {
       await pickBackup(app, t);
-      await app.tap(t('restore.confirm'));
-      await app.capture(name, t(expectedTextKey));
+      await app.tapControl(t('restore.confirm'));
+      await app.captureScreen(name, t(expectedTextKey));
     },
   })),
 ];

@@ -6,28 +6,28 @@ import { getFieldName, getGameRowName } from './names';
 
 /** Opens the Settings row whose name starts with `title`. */
 export async function openSetting(app: AppDriver, t: TFunction, title: string): Promise<void> {
-  await app.tap(t('tabs.settings'), 'tab');
-  await app.tap(title + ANY);
+  await app.tapControl(t('tabs.settings'), 'tab');
+  await app.tapControl(title + ANY);
 }
 
 export async function openNewestGame(app: AppDriver, t: TFunction): Promise<void> {
-  await app.tap(t('tabs.history'), 'tab');
-  await app.tap(getGameRowName(t));
+  await app.tapControl(t('tabs.history'), 'tab');
+  await app.tapControl(getGameRowName(t));
 }
 
 export async function openLeaderboard(app: AppDriver, t: TFunction): Promise<void> {
-  await app.tap(t('tabs.players'), 'tab');
-  await app.tap(t('players.leaderboardView'), 'radio');
+  await app.tapControl(t('tabs.players'), 'tab');
+  await app.tapControl(t('players.leaderboardView'), 'radio');
 }
 
 export async function typeDigits(app: AppDriver, value: number): Promise<void> {
-  await app.tapEach(...Array.from(String(value)));
+  await app.tapButtons(...Array.from(String(value)));
 }
 
 /** Returns the steps that fill one team's column in Hand Entry. */
 export function createTeamSteps(app: AppDriver, t: TFunction, team: string) {
   function selectOption(kind: ScoreLineKind, option: string): Promise<void> {
-    return app.tap(t('handEntry.option', { label: getFieldName(t, team, kind), option }), 'radio');
+    return app.tapControl(t('handEntry.option', { label: getFieldName(t, team, kind), option }), 'radio');
   }
 
   return {
@@ -35,13 +35,13 @@ export function createTeamSteps(app: AppDriver, t: TFunction, team: string) {
     goOut: () => selectOption('goingOut', t('handEntry.wentOut.out')),
     async increaseCount(kind: ScoreLineKind, tapCount = 1): Promise<void> {
       const buttonName = t('controls.increase', { label: getFieldName(t, team, kind) });
-      await app.tapEach(...Array<string>(tapCount).fill(buttonName));
+      await app.tapButtons(...Array<string>(tapCount).fill(buttonName));
     },
     async enterPoints(kind: ScoreLineKind, points: number): Promise<void> {
-      await app.tap(getFieldName(t, team, kind));
+      await app.tapControl(getFieldName(t, team, kind));
       await typeDigits(app, points);
     },
     openCardCounter: (kind: ScoreLineKind) =>
-      app.tap(t('handEntry.countCards', { label: getFieldName(t, team, kind) })),
+      app.tapControl(t('handEntry.countCards', { label: getFieldName(t, team, kind) })),
   };
 }

@@ -1,9 +1,11 @@
 import { EMPTY_SHARED_TEAM_HAND, type SharedTeamHand } from '../sharedTeamHand';
 import type { SpecialHand } from './modernAmericanRules';
 
-export const WILD_CANASTA_TYPES = ['none', 'mixed', 'allJokers', 'allTwos'] as const;
+export const SCORING_WILD_CANASTA_TYPES = ['mixed', 'allJokers', 'allTwos'] as const;
 
-export type WildCanastaType = (typeof WILD_CANASTA_TYPES)[number];
+export const WILD_CANASTA_TYPES = ['none', ...SCORING_WILD_CANASTA_TYPES] as const;
+
+type WildCanastaType = (typeof WILD_CANASTA_TYPES)[number];
 
 export const MAX_HELD_SET_COUNT = 4;
 

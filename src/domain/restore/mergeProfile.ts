@@ -3,7 +3,7 @@ import type { Group, Player, Profile } from '../profile';
 import { createPlayer, createProfile } from '../profileTransitions';
 import type { Backup } from './backup';
 import { mergeRecords } from './mergeRecords';
-import { settleDuplicateNames, type NameChange } from './settleDuplicateNames';
+import { deduplicateNames, type NameChange } from './deduplicateNames';
 
 export const UNKNOWN_PLAYER_NAME = '?';
 
@@ -15,9 +15,9 @@ export interface ProfileMerge {
   /** The groups and players that the backup has in a later version. */
   updatedRecordCount: number;
   nameChanges: NameChange[];
-  /** The untouched first-launch group that gives way to the restored groups. */
+  /** The untouched first-launch group that is replaced by the restored groups. */
   replacedGroup: Group | null;
-  /** Players of games that outlived an unreadable profile, who are not in the backup. They are added hidden, as "?". */
+  /** Players of games that remain after an unreadable profile, who are not in the backup. They are added hidden, as "?". */
   unknownPlayerCount: number;
 }
 
@@ -58,17 +58,17 @@ export function mergeProfile(
   const players = mergeRecords(baseProfile.players, backup.players);
   const unknownPlayers = createUnknownPlayers(games, players.all);
 
-  const settledGroups = settleDuplicateNames(groups.all, localGroups, 'group');
+  const uniqueGroups = deduplicateNames(groups.all, localGroups, 'group');
   const allPlayers = [...players.all, ...unknownPlayers];
-  const playerSettlements = groups.all.map(({ id }) =>
-    settleDuplicateNames(
+  const uniquePlayersPerGroup = groups.all.map(({ id }) =>
+    deduplicateNames(
       allPlayers.filter((player) => player.groupId === id),
       baseProfile.players,
       'player',
     ),
   );
-  const settledPlayersById = new Map(
-    playerSettlements.flatMap(({ records }) => records).map((player) => [player.id, player]),
+  const uniquePlayersById = new Map(
+    uniquePlayersPerGroup.flatMap(({ records }) => records).map((player) => [player.id, player]),
   );
 
   const currentGroupId = replacedGroup ? backup.groups[0].id : baseProfile.settings.currentGroupId;
@@ -76,13 +76,13 @@ export function mergeProfile(
     profile: {
       ...baseProfile,
       settings: { ...baseProfile.settings, currentGroupId },
-      groups: settledGroups.records,
-      players: allPlayers.map((player) => settledPlayersById.get(player.id) ?? player),
+      groups: uniqueGroups.records,
+      players: allPlayers.map((player) => uniquePlayersById.get(player.id) ?? player),
     },
     addedGroupCount: groups.added.length,
     addedPlayerCount: players.added.length,
     updatedRecordCount: groups.updated.length + players.updated.length,
-    nameChanges: [settledGroups, ...playerSettlements].flatMap(({ nameChanges }) => nameChanges),
+    nameChanges: [uniqueGroups, ...uniquePlayersPerGroup].flatMap(({ nameChanges }) => nameChanges),
     replacedGroup,
     unknownPlayerCount: unknownPlayers.length,
   };

@@ -16,7 +16,8 @@ export function mergeRecords<Item extends { id: string; updatedAt: string }>(
   for (const record of backupRecords) {
     const localRecord = recordsById.get(record.id);
     if (localRecord && localRecord.updatedAt >= record.updatedAt) continue;
-    (localRecord ? updated : added).push(record);
+    if (localRecord) updated.push(record);
+    else added.push(record);
     recordsById.set(record.id, record);
   }
   return { all: [...recordsById.values()], added, updated };

@@ -6,7 +6,7 @@ import type { Backup } from './backup';
 import { mergeProfile, type ProfileMerge } from './mergeProfile';
 import { mergeRecords } from './mergeRecords';
 
-export interface ActiveGameCandidate {
+interface ActiveGameCandidate {
   game: Game;
   source: 'device' | 'backup';
 }

@@ -13,7 +13,6 @@ import { useI18n } from '../../i18n/I18nContext';
 import type { ScreenProps } from '../../navigation/routes';
 import { useActions } from '../../store/StoreContext';
 import { AppText } from '../../ui/AppText';
-import { CloseButton } from '../../ui/BackButton';
 import { Button } from '../../ui/Button';
 import { ListCard } from '../../ui/Card';
 import { Keypad } from '../../ui/keypad/Keypad';
@@ -25,7 +24,6 @@ import {
   type NumberInput,
 } from '../../ui/keypad/numberInput';
 import { ScoreText } from '../../ui/ScoreText';
-import { ScreenFooter } from '../../ui/ScreenFrame';
 import { Sheet } from '../../ui/Sheet';
 import { TeamLabel } from '../../ui/TeamLabel';
 import { TextButton } from '../../ui/TextButton';
@@ -33,6 +31,8 @@ import { useGoBack } from '../../ui/useGoBack';
 import { useDraft } from '../common/useDraft';
 import { useGameSnapshot } from '../common/useGameSnapshot';
 import { CardRow } from './CardRow';
+import { CloseButton } from '../../ui/CloseButton';
+import { ScreenFooter } from '../../ui/ScreenFooter';
 
 const MAX_DIGIT_COUNT = 2;
 const MAX_POINTS_WIDTH = 120;

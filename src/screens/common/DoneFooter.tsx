@@ -1,7 +1,7 @@
 import { useI18n } from '../../i18n/I18nContext';
 import { Button } from '../../ui/Button';
-import { ScreenFooter } from '../../ui/ScreenFrame';
 import { useGoBack } from '../../ui/useGoBack';
+import { ScreenFooter } from '../../ui/ScreenFooter';
 
 /** Closes a sheet whose changes already apply. */
 export function DoneFooter({ variant }: { variant?: 'secondary' }) {

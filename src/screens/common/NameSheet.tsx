@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useI18n } from '../../i18n/I18nContext';
 import type { ActionError, ActionResult } from '../../store/AppActions';
-import { CloseButton } from '../../ui/BackButton';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import { TextField } from '../../ui/TextField';
 import { describeActionError } from './describeActionError';
 import { useAsyncAction } from './useAsyncAction';
 import { useGoBack } from '../../ui/useGoBack';
+import { CloseButton } from '../../ui/CloseButton';
 
 interface NameSheetProps {
   title: string;

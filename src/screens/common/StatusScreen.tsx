@@ -3,9 +3,9 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconBadge } from '../../ui/IconBadge';
 import { Screen } from '../../ui/Screen';
-import { ScreenFooter } from '../../ui/ScreenFrame';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import { ScreenFooter } from '../../ui/ScreenFooter';
 
 const TONE_COLORS = {
   neutral: { color: 'primary', background: 'surfaceMuted' },

@@ -1,14 +1,8 @@
 import { useState } from 'react';
 import { changeDraftEntry, type HandDraft, type TeamHandChanges } from '../../domain/handDraft';
 import type { TeamIndex } from '../../domain/pair';
-import type { AppState } from '../../store/AppState';
 import { useAppState, useAppStore } from '../../store/StoreContext';
-
-export function requireDraft(state: AppState, gameId: string): HandDraft {
-  const draft = state.draftsByGameId[gameId];
-  if (!draft) throw new Error(`Draft not found: gameId=${gameId}`);
-  return draft;
-}
+import { selectDraft } from '../../store/selectors';
 
 interface DraftEditor {
   draft: HandDraft;
@@ -19,7 +13,7 @@ interface DraftEditor {
 export function useDraft(gameId: string): DraftEditor {
   const store = useAppStore();
   // A slow save can complete, and discard the draft, after the sheet has opened.
-  const [initialDraft] = useState(() => requireDraft(store.getState(), gameId));
+  const [initialDraft] = useState(() => selectDraft(store.getState(), gameId));
   return {
     draft: useAppState((state) => state.draftsByGameId[gameId] ?? initialDraft),
     changeEntry: (teamIndex, changes) =>

@@ -13,12 +13,16 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
     return { hasError: true };
   }
 
-  private readonly restart = async () => {
+  private readonly restartApp = async () => {
     await this.props.onRestart();
     this.setState({ hasError: false });
   };
 
   override render() {
-    return this.state.hasError ? <CrashScreen onRestart={() => void this.restart()} /> : this.props.children;
+    return this.state.hasError ? (
+      <CrashScreen onRestart={() => void this.restartApp()} />
+    ) : (
+      this.props.children
+    );
   }
 }

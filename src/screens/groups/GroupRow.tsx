@@ -1,7 +1,7 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Group } from '../../domain/profile';
 import { useI18n } from '../../i18n/I18nContext';
@@ -72,7 +72,7 @@ export function GroupRow({ group: { id, name }, isCurrent, onSelect, onRename, o
         {onDelete && (
           <IconButton
             label={t('groups.deleteGroup', { name })}
-            icon={Trash}
+            icon={Trash2}
             size={20}
             color="danger"
             onPress={onDelete}

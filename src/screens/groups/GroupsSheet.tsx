@@ -4,13 +4,13 @@ import { useI18n } from '../../i18n/I18nContext';
 import { selectIsPro } from '../../store/selectors';
 import { useAppState } from '../../store/StoreContext';
 import { AppText } from '../../ui/AppText';
-import { CloseButton } from '../../ui/BackButton';
 import { Button } from '../../ui/Button';
-import { ScreenFooter } from '../../ui/ScreenFrame';
 import { Sheet } from '../../ui/Sheet';
 import { AllGamesGate } from '../common/AllGamesGate';
 import { useAppNavigation } from '../common/useAppNavigation';
 import { GroupList } from './GroupList';
+import { CloseButton } from '../../ui/CloseButton';
+import { ScreenFooter } from '../../ui/ScreenFooter';
 
 export function GroupsSheet() {
   const { t } = useI18n();

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildEntries, buildModernAmericanTeamHand, buildTeamHand } from '../../../test/builders';
 import { openScoreboard } from '../../../test/handActions';
-import { getNames } from '../../../test/screenQueries';
+import { getAccessibleNames } from '../../../test/screenQueries';
 import { pressButton } from '../../../test/userActions';
 import { MODERN_AMERICAN_RULES } from '../../domain/modernAmerican/modernAmericanRules';
 
@@ -16,7 +16,7 @@ async function openDetails(handNumber, game) {
 }
 
 function getRows() {
-  return getNames(/: Team A .*, Team B /);
+  return getAccessibleNames(/: Team A .*, Team B /);
 }
 
 test('every score line of both teams is itemized, with the totals after that hand', async () => {
@@ -38,7 +38,7 @@ test("the partner's cards and a penalty have their own lines", async () => {
   const teamHand = buildTeamHand({ wentOut: 'out', mixedCanastas: 1, partnerHandPoints: 35 });
   await openDetails(1, { hands: [[teamHand, buildTeamHand({ adjustmentPoints: -500 })]] });
 
-  expect(getNames(/^(Partner|Penalties)/)).toEqual([
+  expect(getAccessibleNames(/^(Partner|Penalties)/)).toEqual([
     'Partner’s cards: Team A −35, Team B 0',
     'Penalties and bonuses: Team A 0, Team B −500',
   ]);
@@ -68,7 +68,7 @@ test('Modern American lines that are negative or not counted are explained', asy
   ];
   await openDetails(1, { rulesSnapshot: MODERN_AMERICAN_RULES, hands: [entries] });
 
-  expect(getNames(/^(Black threes|Melded points)/)).toEqual([
+  expect(getAccessibleNames(/^(Black threes|Melded points)/)).toEqual([
     "Black threes: Team A 0, Team B 0. Threes don't count with one canasta",
     'Melded points: Team A 0, Team B −130. Melds count against a team with no canasta',
   ]);

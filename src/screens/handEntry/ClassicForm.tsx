@@ -52,7 +52,7 @@ export function ClassicForm({ rules }: { rules: ClassicRuleSet }) {
   return (
     <>
       <TeamColumns>{(teamIndex) => <MeldedSwitch teamIndex={teamIndex} />}</TeamColumns>
-      <GoingOutRow options={['no', 'out', 'concealed']} />
+      <GoingOutRow />
       <CanastaRow field="naturalCanastas" points={rules.naturalCanasta} />
       <CanastaRow field="mixedCanastas" points={rules.mixedCanasta} />
       {rules.wildCanastaBonus > 0 && <CanastaRow field="wildCanastas" points={rules.wildCanastaBonus} />}

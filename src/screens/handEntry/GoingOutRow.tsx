@@ -1,6 +1,5 @@
 import type { TeamIndex } from '../../domain/pair';
-import type { WentOut } from '../../domain/sharedTeamHand';
-import { setWentOut } from '../../domain/teamHand';
+import { WENT_OUT_OPTIONS, setWentOut } from '../../domain/teamHand';
 import { useI18n } from '../../i18n/I18nContext';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { useColumnWidth } from '../../ui/useContentWidth';
@@ -10,11 +9,11 @@ import { useControlName, useHandForm, useHandFormState, useHasIssue } from './Ha
 /** Below this column width, three labels fit only in the smaller font. */
 const MIN_REGULAR_WIDTH = 165;
 
-function GoingOutControl({ teamIndex, options }: { teamIndex: TeamIndex; options: readonly WentOut[] }) {
+function GoingOutControl({ teamIndex }: { teamIndex: TeamIndex }) {
   const { t } = useI18n();
   const form = useHandForm();
   const label = useControlName(teamIndex, t('scoreLines.goingOut'));
-  const segments = options.map((value) => {
+  const segments = WENT_OUT_OPTIONS[form.game.rulesSnapshot.variant].map((value) => {
     const option = t(`handEntry.wentOut.${value}`);
     return { value, label: option, accessibleName: t('handEntry.option', { label, option }) };
   });
@@ -32,11 +31,11 @@ function GoingOutControl({ teamIndex, options }: { teamIndex: TeamIndex; options
   );
 }
 
-export function GoingOutRow({ options }: { options: readonly WentOut[] }) {
+export function GoingOutRow() {
   const { t } = useI18n();
   return (
     <FieldRow field="wentOut" label={t('scoreLines.goingOut')}>
-      {(teamIndex) => <GoingOutControl teamIndex={teamIndex} options={options} />}
+      {(teamIndex) => <GoingOutControl teamIndex={teamIndex} />}
     </FieldRow>
   );
 }

@@ -2,7 +2,7 @@ import Scale from 'lucide-react-native/icons/scale';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { findHand, type Hand } from '../../domain/game';
+import { getHandIndex, findHand, type Hand } from '../../domain/game';
 import { hasDraftChanges } from '../../domain/handDraft';
 import { useI18n } from '../../i18n/I18nContext';
 import type { ScreenProps } from '../../navigation/routes';
@@ -23,13 +23,13 @@ import { useScoringGuideMenuItem } from '../common/useScoringGuideMenuItem';
 import { AdjustmentRow } from './AdjustmentRow';
 import { ClassicForm } from './ClassicForm';
 import { createHandForm } from './createHandForm';
-import { DeckTotalWarning } from './fieldNotes';
 import { FormScrollView } from './FormScrollView';
 import { HandFormContext, useHandForm, useHandFormState } from './HandFormContext';
 import { LiveTotal } from './LiveTotal';
 import { ModernAmericanForm } from './ModernAmericanForm';
 import { SaveArea } from './SaveArea';
 import { useOpenAdjustments } from './useOpenAdjustments';
+import { DeckTotalWarning } from './DeckTotalWarning';
 
 /** Discards the draft when the screen is left, after a confirmation if it has changes. */
 function useDraftGuard(isNewHand: boolean) {
@@ -53,7 +53,8 @@ function HandEntryContent() {
   const goBack = useGoBack();
   const deleteHand = useDeleteHand();
   const openAdjustments = useOpenAdjustments();
-  const existingHand = useHandFormState(({ draft }) => findHand(game, draft.handId));
+  const handId = useHandFormState(({ draft }) => draft.handId);
+  const existingHand = findHand(game, handId);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const rules = game.rulesSnapshot;
   useDraftGuard(!existingHand);
@@ -70,7 +71,7 @@ function HandEntryContent() {
   return (
     <ScreenFrame>
       <ScreenHeader
-        title={t('handEntry.title', { number: (existingHand?.index ?? game.hands.length) + 1 })}
+        title={t('handEntry.title', { number: getHandIndex(game, handId) + 1 })}
         left={<TextButton label={t('common.cancel')} onPress={goBack} />}
         right={
           <>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { calculateHandScore } from '../../domain/calculateHandScore';
-import { findHand } from '../../domain/game';
+import { getHandIndex } from '../../domain/game';
 import { calculateTotalsBeforeHand } from '../../domain/gameTotals';
 import type { TeamIndex } from '../../domain/pair';
 import { useI18n } from '../../i18n/I18nContext';
@@ -22,7 +22,7 @@ export function LiveTotal({ teamIndex }: { teamIndex: TeamIndex }) {
   const { game } = useHandForm();
   const { tint } = getTeamColors(useColors(), teamIndex);
   const maxWidth = useColumnWidth() - 2 * TILE_PADDING;
-  const handIndex = useHandFormState(({ draft }) => findHand(game, draft.handId)?.index ?? game.hands.length);
+  const handIndex = useHandFormState(({ draft }) => getHandIndex(game, draft.handId));
   const score = useHandFormState(({ draft }) =>
     calculateHandScore(draft.entries[teamIndex], game.rulesSnapshot),
   );

@@ -9,7 +9,7 @@ export function ModernAmericanForm({ rules }: { rules: ModernAmericanRuleSet }) 
   return (
     <>
       <SpecialsRow />
-      <GoingOutRow options={['no', 'out']} />
+      <GoingOutRow />
       <CanastaRow field="naturalCanastas" points={rules.naturalCanasta} />
       <CanastaRow field="mixedCanastas" points={rules.mixedCanasta} />
       <ThreesRow field="redThrees" />

@@ -4,11 +4,11 @@ import { useI18n } from '../../i18n/I18nContext';
 import { FormLabel } from '../../ui/FormRow';
 import { TeamColumns } from '../../ui/TeamColumns';
 import { FieldIssues } from './FieldIssues';
-import { ScoreReasonNote } from './fieldNotes';
 import { FieldRow } from './FieldRow';
 import { ScrollTarget } from './FormScrollView';
 import { useHandForm, useHandFormState } from './HandFormContext';
 import { PointsField } from './PointsField';
+import { ScoreReasonNote } from './ScoreReasonNote';
 
 /** Returns the lowest value of the team's canasta cards while `meldedPoints` is below it. */
 function useUnmetMinimum(teamIndex: TeamIndex): number | undefined {

@@ -7,11 +7,11 @@ import { useActions, useAppState } from '../../store/StoreContext';
 import { Button } from '../../ui/Button';
 import { Keypad } from '../../ui/keypad/Keypad';
 import { Notice } from '../../ui/Notice';
-import { ScreenFooter } from '../../ui/ScreenFrame';
 import { CONTENT_COLUMN } from '../../ui/theme/metrics';
 import { describeActionError } from '../common/describeActionError';
 import { useAsyncAction } from '../common/useAsyncAction';
 import { useHandForm, useHandFormState } from './HandFormContext';
+import { ScreenFooter } from '../../ui/ScreenFooter';
 
 /** The Save button, or the keypad that contains it, with the error of a failed write. */
 export function SaveArea({ onSaved }: { onSaved: () => void }) {
@@ -23,7 +23,7 @@ export function SaveArea({ onSaved }: { onSaved: () => void }) {
   const hasDraftWriteFailed = useAppState((state) => state.hasDraftWriteFailed);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
-  const save = useAsyncAction(async () => {
+  const saveAction = useAsyncAction(async () => {
     setErrorMessage(null);
     const result = await saveHand(form.store.getState().draft);
     if (result.ok) {
@@ -50,11 +50,16 @@ export function SaveArea({ onSaved }: { onSaved: () => void }) {
           onNext={form.focusNextField}
           onHide={form.hideKeypad}
           submitLabel={t('handEntry.save')}
-          onSubmit={save.run}
+          onSubmit={saveAction.run}
         />
       ) : (
         <ScreenFooter>
-          <Button label={t('handEntry.save')} icon={Check} isBusy={save.isPending} onPress={save.run} />
+          <Button
+            label={t('handEntry.save')}
+            icon={Check}
+            isBusy={saveAction.isPending}
+            onPress={saveAction.run}
+          />
         </ScreenFooter>
       )}
     </>

@@ -14,9 +14,9 @@ import { Touchable } from '../../ui/Touchable';
 import { describeScoreLine } from '../common/describeScoreLine';
 import { useAppNavigation } from '../common/useAppNavigation';
 import { FieldIssues } from './FieldIssues';
-import { Note } from './fieldNotes';
 import { ScrollTarget } from './FormScrollView';
 import { useControlName, useHandForm, useHandFormState, useHasIssue } from './HandFormContext';
+import { Note } from './Note';
 
 type SpecialSheet = 'SpecialCanastas' | 'SpecialPenalties' | 'SpecialHand';
 

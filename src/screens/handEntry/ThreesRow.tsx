@@ -8,9 +8,9 @@ import { ScoreText } from '../../ui/ScoreText';
 import { CARD_COLORS, getTeamColors, SHADOWS, TEAM_COLOR_NAMES } from '../../ui/theme/colors';
 import { useColors } from '../../ui/theme/ThemeContext';
 import { Touchable } from '../../ui/Touchable';
-import { ScoreReasonNote } from './fieldNotes';
 import { FieldRow } from './FieldRow';
 import { useControlName, useHandForm, useHasIssue, useNumericField } from './HandFormContext';
+import { ScoreReasonNote } from './ScoreReasonNote';
 
 const SUITS_BY_FIELD = {
   redThrees: ['heart', 'diamond', 'heart', 'diamond'],

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { buildEntries } from '../../../test/builders';
 import { getLiveScores, openHandEntry, openScoreboard } from '../../../test/handActions';
-import { getNames, getValueText } from '../../../test/screenQueries';
+import { getAccessibleNames, getValueText } from '../../../test/screenQueries';
 import { increaseStepper, pressButton, pressRadio, setSwitch } from '../../../test/userActions';
 
 describe('the live totals', () => {
@@ -11,7 +11,7 @@ describe('the live totals', () => {
 
     await increaseStepper('Team A, Natural canastas');
 
-    expect(getNames(/this hand/)).toEqual([
+    expect(getAccessibleNames(/this hand/)).toEqual([
       'Team A: +500 this hand, total 1,500',
       'Team B: −250 this hand, total −50',
     ]);
@@ -35,10 +35,15 @@ describe('a canasta stepper', () => {
     expect(getLiveScores()).toEqual(['0', '+300']);
   });
 
-  test('stops at 0 and 8', async () => {
-    await openHandEntry({ teamB: { naturalCanastas: 8 } });
+  test('stops at 0', async () => {
+    await openHandEntry();
 
     expect(screen.getByRole('button', { name: 'Decrease: Team A, Natural canastas' })).toBeDisabled();
+  });
+
+  test('stops at 8', async () => {
+    await openHandEntry({ teamB: { naturalCanastas: 8 } });
+
     expect(screen.getByRole('button', { name: 'Increase: Team B, Natural canastas' })).toBeDisabled();
   });
 

@@ -13,8 +13,8 @@ import {
   type KeypadKey,
   type NumberInput,
 } from '../../ui/keypad/numberInput';
-import { requireDraft } from '../common/useDraft';
 import { findNextField, hasPartnerField, type PointsFieldId } from './fieldOrder';
+import { selectDraft } from '../../store/selectors';
 
 const MAX_DIGIT_COUNT = 4;
 
@@ -74,7 +74,7 @@ const NO_FIELDS: readonly TeamHandField[] = [];
 
 export function createHandForm(appStore: AppStore, game: Game): HandForm {
   const store = createStore<HandFormState>(() => ({
-    draft: requireDraft(appStore.getState(), game.id),
+    draft: selectDraft(appStore.getState(), game.id),
     focus: null,
     issues: null,
     rejectionCount: 0,

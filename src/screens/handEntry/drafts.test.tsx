@@ -9,8 +9,6 @@ import { isDraftKey } from '../../storage/keys';
 import { DRAFT_DEBOUNCE_MS } from '../../store/createDraftWriter';
 
 // A draft reaches the storage only when a test advances the timers or moves the app to the background.
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 async function typeNewHand() {
   const services = await openScoreboard();

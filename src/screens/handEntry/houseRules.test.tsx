@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { getLiveScores, openHandEntry, saveHand } from '../../../test/handActions';
-import { getFieldErrors, getHandRows, getNames } from '../../../test/screenQueries';
+import { getFieldErrors, getHandRows, getAccessibleNames } from '../../../test/screenQueries';
 import { increaseStepper, pressButton } from '../../../test/userActions';
 import { CLASSIC_RULES } from '../../domain/classic/classicRules';
 
@@ -14,7 +14,7 @@ test('minimums.belowZero applies to a negative total', async () => {
 
   await saveHand();
 
-  expect(getNames(/opens with/)).toEqual(['Team A opens with 15', 'Team B opens with 50']);
+  expect(getAccessibleNames(/opens with/)).toEqual(['Team A opens with 15', 'Team B opens with 50']);
 });
 
 test('canastasToGoOut = 2 rejects going out with one canasta', async () => {
@@ -40,7 +40,10 @@ test('redThreesRequireCanasta subtracts the red threes of a team without a canas
 test('wildCanastaBonus = 0 hides the wild canasta stepper', async () => {
   await openHandEntry();
 
-  expect(getNames(/^Team A, \w+ canastas$/)).toEqual(['Team A, Natural canastas', 'Team A, Mixed canastas']);
+  expect(getAccessibleNames(/^Team A, \w+ canastas$/)).toEqual([
+    'Team A, Natural canastas',
+    'Team A, Mixed canastas',
+  ]);
 });
 
 test('a wild canasta scores wildCanastaBonus and allows going out', async () => {

@@ -3,7 +3,7 @@ import { getLiveScores, openHandEntry } from '../../../test/handActions';
 import { getAccessibleName, getValueText } from '../../../test/screenQueries';
 import { enterNumber, pressButton } from '../../../test/userActions';
 
-const FIELD = 'Team A, Melded points';
+const FIELD_NAME = 'Team A, Melded points';
 
 describe('typing', () => {
   test.each([
@@ -15,7 +15,7 @@ describe('typing', () => {
   ])('%s', async (_behaviour, keys, expectedScore) => {
     await openHandEntry({ teamA: { meldedPoints: 285 } });
 
-    await enterNumber(FIELD, keys);
+    await enterNumber(FIELD_NAME, keys);
 
     expect(getLiveScores()).toEqual([expectedScore, '0']);
   });
@@ -23,27 +23,27 @@ describe('typing', () => {
   test('a sum is shown as its piles while it is typed', async () => {
     await openHandEntry();
 
-    await enterNumber(FIELD, '95+45');
+    await enterNumber(FIELD_NAME, '95+45');
 
-    expect(getValueText(FIELD)).toBe('95 + 45');
+    expect(getValueText(FIELD_NAME)).toBe('95 + 45');
   });
 
   test('a sum is shown as its result once the keypad is hidden', async () => {
     await openHandEntry();
-    await enterNumber(FIELD, '95+45');
+    await enterNumber(FIELD_NAME, '95+45');
 
     await pressButton('Hide keypad');
 
-    expect(getValueText(FIELD)).toBe('140');
+    expect(getValueText(FIELD_NAME)).toBe('140');
   });
 
   test('backspace deletes the last digit', async () => {
     await openHandEntry();
-    await enterNumber(FIELD, '255');
+    await enterNumber(FIELD_NAME, '255');
 
     await pressButton('Delete last digit');
 
-    expect(getValueText(FIELD)).toBe('25');
+    expect(getValueText(FIELD_NAME)).toBe('25');
   });
 });
 
@@ -51,7 +51,7 @@ describe('Next', () => {
   /** Returns the fields that are focused from Team A's melded points until the keypad hides. */
   async function listFocusedFields() {
     const fieldNames = [];
-    await pressButton(FIELD);
+    await pressButton(FIELD_NAME);
     while (screen.queryByRole('button', { name: 'Next' }) && fieldNames.length < 10) {
       fieldNames.push(getAccessibleName(screen.getByRole('button', { selected: true })));
       await pressButton('Next');

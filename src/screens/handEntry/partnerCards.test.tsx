@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { openHandEntry, saveHand } from '../../../test/handActions';
-import { getErrorMessages, getHandRows, getNames, getValueText } from '../../../test/screenQueries';
+import { getErrorMessages, getHandRows, getAccessibleNames, getValueText } from '../../../test/screenQueries';
 import { enterNumber, pressButton, pressRadio } from '../../../test/userActions';
 
 const WENT_OUT = { wentOut: 'out', mixedCanastas: 1, meldedPoints: 100 };
@@ -10,7 +10,7 @@ test('only the team that went out has the field', async () => {
 
   await pressRadio('Team B, Going out: Concealed');
 
-  expect(getNames(/^Team ., Partner’s cards/)).toEqual(['Team B, Partner’s cards']);
+  expect(getAccessibleNames(/^Team ., Partner’s cards/)).toEqual(['Team B, Partner’s cards']);
 });
 
 test("the partner's cards are subtracted", async () => {

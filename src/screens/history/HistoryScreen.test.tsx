@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { buildFinishedGame, buildGame, buildGroup, buildProfile } from '../../../test/builders';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { renderApp } from '../../../test/renderApp';
-import { getNames } from '../../../test/screenQueries';
+import { getAccessibleNames } from '../../../test/screenQueries';
 import { openTab, pressButton } from '../../../test/userActions';
 import { MODERN_AMERICAN_RULES } from '../../domain/modernAmerican/modernAmericanRules';
 
@@ -16,7 +16,7 @@ async function openHistory(storedData, services = createFakeServices()) {
 }
 
 function getGameRows() {
-  return getNames(/Winner: /);
+  return getAccessibleNames(/Winner: /);
 }
 
 test('games are listed newest first with date, totals, winner and variant', async () => {

@@ -19,10 +19,15 @@ async function openHistoryGame(...otherGames) {
 }
 
 describe('the scoreboard', () => {
-  test('shows the totals and the hands', async () => {
+  test('shows the totals', async () => {
     await openHistoryGame();
 
     expect(getTotals()).toEqual(['Team A: 6,000', 'Team B: 0']);
+  });
+
+  test('lists the hands', async () => {
+    await openHistoryGame();
+
     expect(getHandRows()).toEqual(['Hand 2: Team A +3,000, Team B 0', 'Hand 1: Team A +3,000, Team B 0']);
   });
 

@@ -3,14 +3,14 @@ import { useI18n } from '../../i18n/I18nContext';
 import type { ScreenProps } from '../../navigation/routes';
 import { useActions } from '../../store/StoreContext';
 import { FinishedGameScreen } from '../common/game/FinishedGameScreen';
-import { useAppNavigation } from '../common/useAppNavigation';
 import { useDialogs } from '../common/useDialogs';
 import { useGameSnapshot } from '../common/useGameSnapshot';
 import { useScoringGuideMenuItem } from '../common/useScoringGuideMenuItem';
+import { useGoBack } from '../../ui/useGoBack';
 
 export function HistoryGameScreen({ route }: ScreenProps<'HistoryGame'>) {
   const { t } = useI18n();
-  const navigation = useAppNavigation();
+  const goBack = useGoBack();
   const actions = useActions();
   const { confirmDestructiveAction, reportFailure } = useDialogs();
   const game = useGameSnapshot(route.params.gameId);
@@ -24,7 +24,7 @@ export function HistoryGameScreen({ route }: ScreenProps<'HistoryGame'>) {
     if (!isConfirmed) return;
     const result = await actions.deleteGame(game.id);
     reportFailure(result);
-    if (result.ok) navigation.goBack();
+    if (result.ok) goBack();
   }
 
   const menuItems = [

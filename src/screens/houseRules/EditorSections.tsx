@@ -10,8 +10,8 @@ import { CanastasToGoOutRow, RedThreesRequireCanastaRow } from './ChoiceRows';
 import { NumberRuleRow } from './NumberRuleRow';
 import type { RuleEditor } from './RuleEditor';
 
-/** The choice of game and its target. */
-export function GameSection({ targetField, editor }: { targetField: RuleField; editor: RuleEditor }) {
+/** The choice of variant and its target. */
+export function VariantSection({ targetField, editor }: { targetField: RuleField; editor: RuleEditor }) {
   const { t } = useI18n();
   const { rules, otherRules, setVariant } = editor.form;
   const title = t('houseRules.game');

@@ -2,13 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildGroup, buildProfile } from '../../../test/builders';
 import type { FakeServices } from '../../../test/fakes/createFakeServices';
 import { renderApp } from '../../../test/renderApp';
-import { openTab, pressButton, pressRadio, typeText } from '../../../test/userActions';
+import { setSwitch, openTab, pressButton, pressRadio, typeText } from '../../../test/userActions';
 import { CLASSIC_RULES } from '../../domain/classic/classicRules';
 import { MODERN_AMERICAN_RULES } from '../../domain/modernAmerican/modernAmericanRules';
 import type { RuleSet } from '../../domain/ruleSet';
 import { PROFILE_KEY } from '../../storage/keys';
 
-const TARGET = 'Game, Target score';
+const TARGET_FIELD_NAME = 'Game, Target score';
 const TARGET_ERROR = 'Enter 500 to 50,000, in steps of 5';
 
 async function openHouseRules({ rules = CLASSIC_RULES as RuleSet, proUnlocked = true } = {}) {
@@ -30,7 +30,7 @@ function querySaveButton() {
 describe('saving', () => {
   test.each(['1000', '1.000', '1,000'])('stores the target "%s" as 1000', async (text) => {
     const services = await openHouseRules();
-    await typeText(TARGET, text);
+    await typeText(TARGET_FIELD_NAME, text);
 
     await pressButton('Save rules');
 
@@ -43,7 +43,7 @@ describe('saving', () => {
     await typeText(/^Canastas, Wild canasta/, '2000');
     await typeText(/^Card values, Black 3s/, '100');
     await pressRadio('Canastas needed to go out, 2');
-    await fireEvent(screen.getByLabelText('Red threes need a canasta'), 'valueChange', true);
+    await setSwitch('Red threes need a canasta', true);
 
     await pressButton('Save rules');
 
@@ -69,7 +69,7 @@ describe('saving', () => {
 
   test('closes the form without a question', async () => {
     const { dialogs } = await openHouseRules();
-    await typeText(TARGET, '3000');
+    await typeText(TARGET_FIELD_NAME, '3000');
 
     await pressButton('Save rules');
 
@@ -79,13 +79,13 @@ describe('saving', () => {
 
   test('keeps the typed value after a failed write', async () => {
     const { storage } = await openHouseRules();
-    await typeText(TARGET, '3000');
+    await typeText(TARGET_FIELD_NAME, '3000');
     storage.failNextWrite();
 
     await pressButton('Save rules');
 
     expect(screen.getByRole('alert')).toHaveTextContent("Couldn't save, try again");
-    expect(screen.getByLabelText(TARGET)).toHaveDisplayValue('3000');
+    expect(screen.getByLabelText(TARGET_FIELD_NAME)).toHaveDisplayValue('3000');
   });
 });
 
@@ -94,7 +94,7 @@ describe('invalid values', () => {
     'refuses the target "%s" and states the range',
     async (text) => {
       const services = await openHouseRules();
-      await typeText(TARGET, text);
+      await typeText(TARGET_FIELD_NAME, text);
 
       await pressButton('Save rules');
 
@@ -105,19 +105,19 @@ describe('invalid values', () => {
 
   test('shows no error while the field is being typed in', async () => {
     await openHouseRules();
-    await fireEvent(screen.getByLabelText(TARGET), 'focus');
+    await fireEvent(screen.getByLabelText(TARGET_FIELD_NAME), 'focus');
 
-    await typeText(TARGET, '3');
+    await typeText(TARGET_FIELD_NAME, '3');
 
     expect(screen.queryByText(TARGET_ERROR)).toBeNull();
   });
 
   test('removes every error once the value is corrected', async () => {
     await openHouseRules();
-    await typeText(TARGET, '3');
+    await typeText(TARGET_FIELD_NAME, '3');
     await pressButton('Save rules');
 
-    await typeText(TARGET, '3000');
+    await typeText(TARGET_FIELD_NAME, '3000');
 
     expect(screen.queryAllByRole('alert')).toEqual([]);
   });
@@ -126,11 +126,11 @@ describe('invalid values', () => {
 describe('editing', () => {
   test('formats a number when its field loses focus', async () => {
     await openHouseRules();
-    await typeText(TARGET, '10000');
+    await typeText(TARGET_FIELD_NAME, '10000');
 
-    await fireEvent(screen.getByLabelText(TARGET), 'blur');
+    await fireEvent(screen.getByLabelText(TARGET_FIELD_NAME), 'blur');
 
-    expect(screen.getByLabelText(TARGET)).toHaveDisplayValue('10,000');
+    expect(screen.getByLabelText(TARGET_FIELD_NAME)).toHaveDisplayValue('10,000');
   });
 
   test('marks only a changed value with its default', async () => {
@@ -150,12 +150,12 @@ describe('editing', () => {
 
   test('keeps typed text when the game is switched and switched back', async () => {
     await openHouseRules();
-    await typeText(TARGET, '33');
+    await typeText(TARGET_FIELD_NAME, '33');
 
     await pressRadio('Modern American');
     await pressRadio('Classic');
 
-    expect(screen.getByLabelText(TARGET)).toHaveDisplayValue('33');
+    expect(screen.getByLabelText(TARGET_FIELD_NAME)).toHaveDisplayValue('33');
   });
 
   test("warns that Save drops the other game's changed values", async () => {
@@ -178,17 +178,17 @@ describe('leaving', () => {
 
   test('stays when the user keeps editing', async () => {
     const { dialogs } = await openHouseRules();
-    await typeText(TARGET, '3000');
+    await typeText(TARGET_FIELD_NAME, '3000');
     dialogs.answerNextConfirmation(false);
 
     await pressButton('Back');
 
-    expect(screen.getByLabelText(TARGET)).toHaveDisplayValue('3000');
+    expect(screen.getByLabelText(TARGET_FIELD_NAME)).toHaveDisplayValue('3000');
   });
 
   test('stores nothing when the user discards', async () => {
     const services = await openHouseRules();
-    await typeText(TARGET, '3000');
+    await typeText(TARGET_FIELD_NAME, '3000');
 
     await pressButton('Back');
 
@@ -202,7 +202,7 @@ describe('without Pro', () => {
     await openHouseRules({ proUnlocked: false });
 
     expect(screen.getByLabelText('Target score, 5,000')).toBeOnTheScreen();
-    expect(screen.queryByLabelText(TARGET)).toBeNull();
+    expect(screen.queryByLabelText(TARGET_FIELD_NAME)).toBeNull();
   });
 
   test('asks nothing after a look at Modern American', async () => {
@@ -221,6 +221,6 @@ describe('without Pro', () => {
 
     await pressButton('Buy Pro · $4.99');
 
-    expect(await screen.findByLabelText(TARGET)).toHaveDisplayValue('8,500');
+    expect(await screen.findByLabelText(TARGET_FIELD_NAME)).toHaveDisplayValue('8,500');
   });
 });

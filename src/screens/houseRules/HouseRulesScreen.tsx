@@ -14,7 +14,6 @@ import { BackButton } from '../../ui/BackButton';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
-import { ScreenFooter } from '../../ui/ScreenFrame';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { useGoBack } from '../../ui/useGoBack';
 import { useDiscardGuard } from '../common/useDiscardGuard';
@@ -23,10 +22,11 @@ import { describeRuleSections } from '../common/rules/describeRuleSections';
 import type { RuleField } from '../common/rules/RuleSection';
 import { useAppNavigation } from '../common/useAppNavigation';
 import { useAsyncAction } from '../common/useAsyncAction';
-import { GameSection, ValuesSection } from './EditorSections';
+import { VariantSection, ValuesSection } from './EditorSections';
 import type { RuleEditor } from './RuleEditor';
 import { useRowScrolling } from './useRowScrolling';
 import { useRulesForm } from './useRulesForm';
+import { ScreenFooter } from '../../ui/ScreenFooter';
 
 export function HouseRulesScreen() {
   const { t } = useI18n();
@@ -91,7 +91,7 @@ export function HouseRulesScreen() {
     >
       <View ref={contentRef} collapsable={false} style={styles.content}>
         <Notice tone="info" message={isLocked ? t('houseRules.locked') : t('houseRules.newGamesOnly')} />
-        <GameSection targetField={targetField} editor={editor} />
+        <VariantSection targetField={targetField} editor={editor} />
         {sections.map((section) => (
           <ValuesSection key={section.id} section={section} editor={editor} />
         ))}

@@ -14,9 +14,9 @@ interface RulesDraft {
 }
 
 export interface RulesForm {
-  /** The values of the chosen game. */
+  /** The values of the chosen variant. */
   rules: RuleSet;
-  /** The values of the game that is not chosen, which Save does not store. */
+  /** The values of the variant that is not chosen, which Save does not store. */
   otherRules: RuleSet;
   invalidPaths: readonly string[];
   hasChanges: boolean;
@@ -27,7 +27,7 @@ export interface RulesForm {
   /** Sets a rule that has no text field. */
   setRules: (rules: RuleSet) => void;
   setVariant: (variant: Variant) => void;
-  /** Restores the defaults of the chosen game. */
+  /** Restores the defaults of the chosen variant. */
   resetRules: () => void;
 }
 
@@ -43,7 +43,7 @@ function createDrafts(savedRules: RuleSet): Record<Variant, RulesDraft> {
   };
 }
 
-/** Holds one draft per game, so switching the game loses no typed value. */
+/** Holds one draft per variant, so switching the variant loses no typed value. */
 export function useRulesForm(savedRules: RuleSet): RulesForm {
   const { formatNumber } = useI18n();
   const [variant, setVariant] = useState(savedRules.variant);

@@ -4,7 +4,6 @@ import { useI18n } from '../../i18n/I18nContext';
 import { resolveLocale } from '../../i18n/resolveLocale';
 import { selectSettings } from '../../store/selectors';
 import { useActions, useAppState } from '../../store/StoreContext';
-import { CloseButton } from '../../ui/BackButton';
 import { ListCard } from '../../ui/Card';
 import { OptionRow } from '../../ui/OptionRow';
 import { Sheet } from '../../ui/Sheet';
@@ -12,6 +11,7 @@ import { useGoBack } from '../../ui/useGoBack';
 import { useAsyncAction } from '../common/useAsyncAction';
 import { useDialogs } from '../common/useDialogs';
 import { LANGUAGE_NAMES } from './languageNames';
+import { CloseButton } from '../../ui/CloseButton';
 
 export function LanguageSheet() {
   const { t } = useI18n();

@@ -12,7 +12,6 @@ import { Keypad } from '../../ui/keypad/Keypad';
 import { useTeamNumberInput } from '../../ui/keypad/useTeamNumberInput';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
-import { ScreenFooter } from '../../ui/ScreenFrame';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Section } from '../../ui/Section';
 import { TeamColumns } from '../../ui/TeamColumns';
@@ -27,6 +26,7 @@ import { countEmptySeats } from './seating';
 import { StartingTotals } from './StartingTotals';
 import { TeamCard } from './TeamCard';
 import { useNewGameForm } from './useNewGameForm';
+import { ScreenFooter } from '../../ui/ScreenFooter';
 
 const MAX_TOTAL_DIGIT_COUNT = 5;
 
@@ -80,7 +80,7 @@ export function NewGameScreen() {
     if (isKeypadVisible) scrollViewRef.current?.scrollToEnd();
   }
 
-  const start = useAsyncAction(async () => {
+  const startAction = useAsyncAction(async () => {
     hideKeypad();
     if (!setup) return;
     setHasAttemptedStart(true);
@@ -108,8 +108,8 @@ export function NewGameScreen() {
       <Button
         label={setup ? t('newGame.start') : t('newGame.pickMore', { count: countEmptySeats(form.seating) })}
         isDisabled={!setup}
-        isBusy={start.isPending}
-        onPress={start.run}
+        isBusy={startAction.isPending}
+        onPress={startAction.run}
       />
     </ScreenFooter>
   );

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildGroup, buildProfile } from '../../../test/builders';
-import { getErrorMessages, getHandRows, getNames, getTotals } from '../../../test/screenQueries';
+import { getErrorMessages, getHandRows, getAccessibleNames, getTotals } from '../../../test/screenQueries';
 import { openNewGame, startGame } from '../../../test/newGameActions';
 import { readStoredGames } from '../../../test/storageHelpers';
 import { enterNumber, pressButton, pressRadio, typeText } from '../../../test/userActions';
@@ -101,7 +101,7 @@ describe('starting totals', () => {
 
     await startGame();
 
-    expect(getNames(/opens with/)).toEqual(['Team A opens with 120', 'Team B opens with 90']);
+    expect(getAccessibleNames(/opens with/)).toEqual(['Team A opens with 120', 'Team B opens with 90']);
   });
 
   test('are not a hand', async () => {

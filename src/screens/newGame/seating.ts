@@ -1,10 +1,10 @@
-import type { Pair, TeamIndex } from '../../domain/pair';
-import { mapPair, TEAM_INDEXES } from '../../domain/pair';
+import { SEAT_COUNT } from '../../domain/dealer';
+import { mapPair, TEAM_INDEXES, type Pair, type TeamIndex } from '../../domain/pair';
 
 /** Each team's two player IDs, with null for an empty seat. */
 export type Seating = Pair<Pair<string | null>>;
 
-export const EMPTY_SEATING: Seating = [
+const EMPTY_SEATING: Seating = [
   [null, null],
   [null, null],
 ];
@@ -12,7 +12,7 @@ export const EMPTY_SEATING: Seating = [
 /** Preselects the teams when `playerIds` are exactly four. */
 export function createInitialSeating(playerIds: readonly string[]): Seating {
   const [first = null, second = null, third = null, fourth = null] = playerIds;
-  if (playerIds.length !== 4) return EMPTY_SEATING;
+  if (playerIds.length !== SEAT_COUNT) return EMPTY_SEATING;
   return [
     [first, second],
     [third, fourth],

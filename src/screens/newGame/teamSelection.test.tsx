@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildPlayer, buildPlayers, buildProfile } from '../../../test/builders';
-import { getNames } from '../../../test/screenQueries';
+import { getAccessibleNames } from '../../../test/screenQueries';
 import { openNewGame, startGame } from '../../../test/newGameActions';
 import { readStoredGames } from '../../../test/storageHelpers';
 import { pressButton, pressCheckbox } from '../../../test/userActions';
@@ -18,7 +18,7 @@ async function pickPlayers(...names) {
 /** Returns each team's players in alphabetical order, such as `['Ann Ben', 'Cara Dan']`. */
 function getTeams() {
   return ['Team A', 'Team B'].map((team) =>
-    getNames(new RegExp(`^Remove \\w+ from ${team}$`))
+    getAccessibleNames(new RegExp(`^Remove \\w+ from ${team}$`))
       .map((name) => name.split(' ')[1])
       .sort()
       .join(' '),

@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 import { buildEntries } from '../../../test/builders';
 import { addHand, openScoreboard } from '../../../test/handActions';
-import { getHandRows, getNames, getTotals } from '../../../test/screenQueries';
+import { getHandRows, getAccessibleNames, getTotals } from '../../../test/screenQueries';
 import { longPressButton } from '../../../test/userActions';
 
 const TWO_HANDS = [buildEntries(1000, 200), buildEntries(600, 1500)];
@@ -44,7 +44,7 @@ describe('the standings', () => {
   ])('give the totals %j the minimums %d and %d', async (startingTotals, firstMinimum, secondMinimum) => {
     await openScoreboard({ startingTotals });
 
-    expect(getNames(/opens with/)).toEqual([
+    expect(getAccessibleNames(/opens with/)).toEqual([
       `Team A opens with ${firstMinimum}`,
       `Team B opens with ${secondMinimum}`,
     ]);

@@ -12,7 +12,6 @@ import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Notice } from '../../ui/Notice';
-import { ScreenFooter } from '../../ui/ScreenFrame';
 import { TeamColumns } from '../../ui/TeamColumns';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { GameScreen } from '../common/game/GameScreen';
@@ -23,11 +22,14 @@ import { useDialogs } from '../common/useDialogs';
 import { useKeepAwakeWhileFocused } from '../common/useKeepAwakeWhileFocused';
 import { useNextDealerText } from '../common/useNextDealerText';
 import { NoHandsHint } from './NoHandsHint';
-import { TeamOutlook, TeamStanding } from './TeamStanding';
+import { TeamStanding } from './TeamStanding';
 import { UndoBar } from './UndoBar';
 import { usePlayMenuItems } from './usePlayMenuItems';
 import { useRecentUndoEntry } from './useRecentUndoEntry';
 import { useUndo } from './useUndo';
+import { describeTeamTotal } from '../common/describeTeamTotal';
+import { ScreenFooter } from '../../ui/ScreenFooter';
+import { TeamOutlook } from './TeamOutlook';
 
 function StatusLine({ game }: { game: Game }) {
   const { t } = useI18n();
@@ -59,10 +61,7 @@ export function LiveScoreboard({ game }: { game: Game }) {
   const { confirmDestructiveAction, reportFailure } = useDialogs();
   const { undoEntry, undo } = useUndo(game.id);
   const recentUndoEntry = useRecentUndoEntry(undoEntry);
-  const totals = calculateTotals(game);
-  const totalTexts = TEAM_INDEXES.map((index) =>
-    t('scoreboard.teamTotal', { team: game.teams[index].name, total: totals[index] }),
-  );
+  const totalTexts = TEAM_INDEXES.map((index) => describeTeamTotal(game, index, t));
   useAnnouncement(totalTexts.join(', '));
   useKeepAwakeWhileFocused();
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildFinishedGame, buildGame, buildPlayers, buildProfile } from '../../../test/builders';
 import { renderApp } from '../../../test/renderApp';
-import { getNames } from '../../../test/screenQueries';
+import { getAccessibleNames } from '../../../test/screenQueries';
 
 test('a fresh install asks for four players', async () => {
   await renderApp();
@@ -31,5 +31,7 @@ test('the last game is the newest finished one', async () => {
     ],
   });
 
-  expect(getNames(/Winner: /)).toEqual(['Mar 3, 2026, Team A: 0, Team B: 6,000, Winner: Team B, Classic']);
+  expect(getAccessibleNames(/Winner: /)).toEqual([
+    'Mar 3, 2026, Team A: 0, Team B: 6,000, Winner: Team B, Classic',
+  ]);
 });

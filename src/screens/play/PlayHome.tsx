@@ -5,8 +5,8 @@ import { SEAT_COUNT } from '../../domain/dealer';
 import type { Game } from '../../domain/game';
 import { useI18n } from '../../i18n/I18nContext';
 import {
+  selectCurrentGroup,
   selectCanStartGame,
-  selectCurrentPlayers,
   selectNewGameRules,
   selectProfile,
 } from '../../store/selectors';
@@ -29,6 +29,7 @@ import { RematchButton } from '../common/RematchButton';
 import { UnreadableGamesNotice } from '../common/UnreadableGamesNotice';
 import { useAppNavigation } from '../common/useAppNavigation';
 import { useOpenNewGame } from '../common/useOpenNewGame';
+import { selectVisiblePlayerCount } from '../common/selectVisiblePlayerCount';
 
 function AddPlayersPrompt({ playerCount }: { playerCount: number }) {
   const { t } = useI18n();
@@ -89,9 +90,7 @@ interface PlayHomeProps {
 /** Play without an active game. */
 export function PlayHome({ lastGame, onOpenGame }: PlayHomeProps) {
   const { t } = useI18n();
-  const playerCount = useAppState(
-    (state) => selectCurrentPlayers(state).filter((player) => !player.hidden).length,
-  );
+  const playerCount = useAppState((state) => selectVisiblePlayerCount(state, selectCurrentGroup(state).id));
   const groupCount = useAppState((state) => selectProfile(state).groups.length);
   const isFirstLaunch = playerCount === 0 && groupCount === 1;
 

@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { Game } from '../../domain/game';
 import { useI18n } from '../../i18n/I18nContext';
-import { ScreenFooter } from '../../ui/ScreenFrame';
 import { useAndroidBackHandler } from '../../ui/useAndroidBackHandler';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { FinishedGameScreen } from '../common/game/FinishedGameScreen';
@@ -10,6 +9,7 @@ import { UndoBar } from './UndoBar';
 import { usePlayMenuItems } from './usePlayMenuItems';
 import { useRecentUndoEntry } from './useRecentUndoEntry';
 import { useUndo } from './useUndo';
+import { ScreenFooter } from '../../ui/ScreenFooter';
 
 interface WinnerScoreboardProps {
   game: Game;

@@ -4,10 +4,8 @@ import { addHand, openScoreboard } from '../../../test/handActions';
 
 // With fake timers no animation frame runs, so each test sees the screen as it first appears.
 beforeEach(() => {
-  jest.useFakeTimers();
   jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValueOnce(false);
 });
-afterEach(() => jest.useRealTimers());
 
 test('a new total is shown at once while the progress bar eases', async () => {
   await openScoreboard({ startingTotals: [1000, 0] });

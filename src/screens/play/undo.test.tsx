@@ -7,9 +7,6 @@ import { longPressButton, pressButton, selectMenuItem } from '../../../test/user
 const GAME = { hands: [buildEntries(100), buildEntries(200)] };
 const INITIAL_ROWS = ['Hand 2: Team A +200, Team B 0', 'Hand 1: Team A +100, Team B 0'];
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test.each([
   ['Hand 3 saved', () => addHand('50')],
   ['Hand 1 changed', () => correctHand(1, '50')],

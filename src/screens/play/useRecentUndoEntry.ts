@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { UndoEntry } from '../../store/AppState';
 
-export const UNDO_BAR_TIMEOUT_MS = 12_000;
+const UNDO_BAR_TIMEOUT_MS = 12_000;
 
 /** Returns `undoEntry` until `UNDO_BAR_TIMEOUT_MS` has passed. The menu offers Undo after that. */
 export function useRecentUndoEntry(undoEntry: UndoEntry | null): UndoEntry | null {

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Player } from '../../domain/profile';
 import { useI18n } from '../../i18n/I18nContext';
@@ -85,7 +85,7 @@ export function PlayerHero({ player }: { player: Player }) {
           icon={player.hidden ? Eye : EyeOff}
           onPress={visibilityToggle.run}
         />
-        <ActionButton label={t('common.delete')} icon={Trash} onPress={requestDeletion} />
+        <ActionButton label={t('common.delete')} icon={Trash2} onPress={requestDeletion} />
       </View>
     </HeroPanel>
   );

@@ -10,6 +10,7 @@ import { IconBadge } from '../../ui/IconBadge';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { usePlayerNames } from '../common/usePlayerNames';
+import { getGameDate } from '../../domain/game';
 
 function ResultRow({ result: { game, teamIndex, partnerId, isWin } }: { result: GameResult }) {
   const { t, formatDate } = useI18n();
@@ -20,7 +21,7 @@ function ResultRow({ result: { game, teamIndex, partnerId, isWin } }: { result: 
     otherTotal: totals[getOtherTeamIndex(teamIndex)],
   });
   const subtitle = t('statistics.dateAndPartner', {
-    date: formatDate(game.finishedAt ?? game.startedAt),
+    date: formatDate(getGameDate(game)),
     name: getPlayerName(partnerId),
   });
   const badge = isWin ? (

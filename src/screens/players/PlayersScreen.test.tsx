@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildGame, buildGroup, buildPlayer, buildPlayers, buildProfile } from '../../../test/builders';
 import { relaunchApp, renderApp } from '../../../test/renderApp';
 import { openTab, pressButton, pressRadio, typeText } from '../../../test/userActions';
+import { suspendWrites } from '../../../test/storageHelpers';
 
 async function openPlayers(players = buildPlayers(), games = []) {
   const services = await renderApp({ profile: buildProfile({ players }), games });
@@ -16,15 +17,6 @@ function getNameField() {
 async function submitName(name) {
   await typeText('Player name', name);
   await fireEvent(getNameField(), 'submitEditing');
-}
-
-/** Keeps writes pending until the returned function is awaited. */
-function suspendWrites(storage) {
-  const { setItem } = storage;
-  let resumeWrites;
-  const writesResumed = new Promise((resolve) => (resumeWrites = resolve));
-  storage.setItem = (key, value) => writesResumed.then(() => setItem(key, value));
-  return () => act(async () => resumeWrites());
 }
 
 describe('the name field', () => {

@@ -5,7 +5,7 @@ import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { relaunchApp, renderApp } from '../../../test/renderApp';
 import { openTab, pressButton } from '../../../test/userActions';
 
-const BUY = 'Buy Pro · $4.99';
+const BUY_BUTTON_NAME = 'Buy Pro · $4.99';
 const UNLOCKED_CARD = 'Canasta Pro, Unlocked. Thank you!';
 const NO_RESPONSE = new Promise<never>(() => {});
 
@@ -32,7 +32,7 @@ test('shows the unlocked state to an owner', async () => {
   await openProScreen({}, buildProfile({ settings: { proUnlocked: true } }));
 
   expect(await findButton('Done')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: BUY })).toBeNull();
+  expect(screen.queryByRole('button', { name: BUY_BUTTON_NAME })).toBeNull();
 });
 
 describe('price', () => {
@@ -54,7 +54,7 @@ describe('price', () => {
 
     await pressButton('Retry');
 
-    expect(await findButton(BUY)).toBeEnabled();
+    expect(await findButton(BUY_BUTTON_NAME)).toBeEnabled();
     expect(screen.queryByRole('alert')).toBeNull();
   });
 });
@@ -63,7 +63,7 @@ describe('purchase', () => {
   test('returns to the previous screen', async () => {
     await openProScreen();
 
-    await pressButton(BUY);
+    await pressButton(BUY_BUTTON_NAME);
 
     expect(await findButton(UNLOCKED_CARD)).toBeOnTheScreen();
   });
@@ -74,14 +74,14 @@ describe('purchase', () => {
     await pressButton(/^Switch group/);
     await pressButton(/^New group/);
 
-    await pressButton(BUY);
+    await pressButton(BUY_BUTTON_NAME);
 
     expect(await screen.findByLabelText('Group name')).toBeOnTheScreen();
   });
 
   test('survives a relaunch', async () => {
     const services = await openProScreen();
-    await pressButton(BUY);
+    await pressButton(BUY_BUTTON_NAME);
 
     await relaunchApp(services);
     await openTab('Settings');
@@ -92,7 +92,7 @@ describe('purchase', () => {
   test('disables both buttons until the store answers', async () => {
     await openProScreen({ buy: NO_RESPONSE });
 
-    await pressButton(BUY);
+    await pressButton(BUY_BUTTON_NAME);
 
     expect(await findButton('Waiting for the store…')).toBeDisabled();
     expect(await findButton('Restore purchase')).toBeDisabled();
@@ -101,7 +101,7 @@ describe('purchase', () => {
   test('shows no error when cancelled', async () => {
     await openProScreen({ buy: { status: 'cancelled' } });
 
-    await pressButton(BUY);
+    await pressButton(BUY_BUTTON_NAME);
 
     expect(await screen.findByText(/^Purchase cancelled/)).toBeOnTheScreen();
     expect(screen.queryByRole('alert')).toBeNull();
@@ -110,7 +110,7 @@ describe('purchase', () => {
   test("shows the store's message when refused", async () => {
     await openProScreen({ buy: { status: 'failed', message: 'Card declined.' } });
 
-    await pressButton(BUY);
+    await pressButton(BUY_BUTTON_NAME);
 
     expect(await screen.findByRole('alert')).toHaveTextContent(
       'The store refused the purchase. Card declined.',
@@ -119,7 +119,7 @@ describe('purchase', () => {
 
   test('succeeds on a retry after the store was unavailable', async () => {
     const { purchases } = await openProScreen({ buy: { status: 'unavailable' } });
-    await pressButton(BUY);
+    await pressButton(BUY_BUTTON_NAME);
     purchases.results.buy = { status: 'purchased' };
 
     await pressButton('Retry');
@@ -130,14 +130,14 @@ describe('purchase', () => {
   test('cannot be repeated while it awaits approval', async () => {
     await openProScreen({ buy: { status: 'pending' } });
 
-    await pressButton(BUY);
+    await pressButton(BUY_BUTTON_NAME);
 
     expect(await findButton('Waiting for approval')).toBeDisabled();
   });
 
   test('returns to the previous screen when the approval arrives', async () => {
     const { purchases } = await openProScreen({ buy: { status: 'pending' } });
-    await pressButton(BUY);
+    await pressButton(BUY_BUTTON_NAME);
 
     await act(() => purchases.completePurchase());
 
@@ -148,7 +148,7 @@ describe('purchase', () => {
     const { storage } = await openProScreen();
     storage.failWrites();
 
-    await pressButton(BUY);
+    await pressButton(BUY_BUTTON_NAME);
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/^You own Pro, but it couldn't be saved/);
   });
@@ -156,7 +156,7 @@ describe('purchase', () => {
   test('is stored on a retry without a second payment', async () => {
     const { storage, purchases } = await openProScreen({ restore: true });
     storage.failWrites();
-    await pressButton(BUY);
+    await pressButton(BUY_BUTTON_NAME);
     storage.clearFailures();
 
     await pressButton('Retry');

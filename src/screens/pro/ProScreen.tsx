@@ -6,18 +6,19 @@ import { useServices } from '../../services/ServicesContext';
 import { selectIsPro } from '../../store/selectors';
 import { useAppState } from '../../store/StoreContext';
 import { AppText } from '../../ui/AppText';
-import { CloseButton } from '../../ui/BackButton';
 import { BrandHeader } from '../../ui/BrandHeader';
 import { Button } from '../../ui/Button';
 import { CardFan } from '../../ui/cards/CardFan';
 import { HeroPanel } from '../../ui/HeroPanel';
 import { Screen } from '../../ui/Screen';
-import { ScreenFooter } from '../../ui/ScreenFrame';
 import { MAX_CONTROL_FONT_SCALE } from '../../ui/theme/typography';
 import { useContentWidth } from '../../ui/useContentWidth';
 import { useAppNavigation } from '../common/useAppNavigation';
 import { BenefitList } from './BenefitList';
 import { PurchaseControls } from './PurchaseControls';
+import { useGoBack } from '../../ui/useGoBack';
+import { CloseButton } from '../../ui/CloseButton';
+import { ScreenFooter } from '../../ui/ScreenFooter';
 
 /** The fan shrinks on a short screen, which leaves room for the benefits. */
 const FAN_WIDTH_PER_WINDOW_HEIGHT = 0.23;
@@ -44,6 +45,7 @@ export function ProScreen({ route }: ScreenProps<'Pro'>) {
   const { t } = useI18n();
   const { device } = useServices();
   const navigation = useAppNavigation();
+  const goBack = useGoBack();
   const isUnlocked = useAppState(selectIsPro);
   const [wasUnlockedOnOpen] = useState(isUnlocked);
   // With large text, a fixed footer would cover a small screen.
@@ -53,7 +55,7 @@ export function ProScreen({ route }: ScreenProps<'Pro'>) {
     const destination = route.params?.destination;
     // `popTo` replaces this screen when the destination is not in the stack.
     if (destination) navigation.popTo(destination);
-    else navigation.goBack();
+    else goBack();
   }
 
   const completeUnlock = useEffectEvent(() => {

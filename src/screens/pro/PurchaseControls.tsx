@@ -26,23 +26,24 @@ function OutcomeNotice({ outcome, onRetry }: { outcome: PurchaseOutcome; onRetry
 function MainButton({ purchase }: { purchase: Purchase }) {
   const { t } = useI18n();
   const { product, activeRequest, outcome, sendRequest, reloadProduct } = purchase;
-  const buy = () => sendRequest('buy');
+  const buyPro = () => sendRequest('buy');
 
   // Pro is already owned, so the retry restores it and never opens the payment sheet.
   if (outcome?.status === 'notStored') {
     return <Button label={t('common.retry')} icon={RefreshCw} onPress={() => sendRequest('restore')} />;
   }
   if (outcome?.status === 'pending')
-    return <Button label={t('pro.awaitingApproval')} isDisabled onPress={buy} />;
-  if (product === 'loading') return <Button label={t('pro.loadingPrice')} isDisabled isBusy onPress={buy} />;
+    return <Button label={t('pro.awaitingApproval')} isDisabled onPress={buyPro} />;
+  if (product === 'loading')
+    return <Button label={t('pro.loadingPrice')} isDisabled isBusy onPress={buyPro} />;
   if (product === 'unavailable')
     return <Button label={t('common.retry')} icon={RefreshCw} onPress={reloadProduct} />;
-  if (activeRequest === 'buy') return <Button label={t('pro.buying')} isBusy onPress={buy} />;
+  if (activeRequest === 'buy') return <Button label={t('pro.buying')} isBusy onPress={buyPro} />;
   return (
     <Button
       label={t('pro.buyForPrice', { price: product.localizedPrice })}
       isDisabled={activeRequest !== null}
-      onPress={buy}
+      onPress={buyPro}
     />
   );
 }

@@ -4,11 +4,11 @@ import type { RestorePlan } from '../../domain/restore/planRestore';
 import { useI18n } from '../../i18n/I18nContext';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
-import { ScreenFooter } from '../../ui/ScreenFrame';
 import { ActiveGameChoice } from './ActiveGameChoice';
 import { BackupSummary } from './BackupSummary';
 import { RestoreConsequences } from './RestoreConsequences';
 import type { RestoreRequest } from './useRestoreFlow';
+import { ScreenFooter } from '../../ui/ScreenFooter';
 
 interface RestorePreviewProps {
   header: ReactNode;

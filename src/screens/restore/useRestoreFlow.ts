@@ -10,7 +10,7 @@ export interface RestoreRequest {
   continuingGameIds: readonly string[];
 }
 
-export type RestoreStep =
+type RestoreStep =
   | { name: 'intro' }
   | { name: 'checking'; fraction: number }
   | { name: 'rejected'; error: PickBackupError }
@@ -34,7 +34,7 @@ export function useRestoreFlow(onRestoreEnd?: (isComplete: boolean) => void): Re
   const { device } = useServices();
   const [step, setStep] = useState<RestoreStep>({ name: 'intro' });
 
-  const picking = useAsyncAction(async () => {
+  const pickAction = useAsyncAction(async () => {
     const result = await actions.pickBackup((fraction) => setStep({ name: 'checking', fraction }));
     if (!result.ok) {
       setStep({ name: 'rejected', error: result.error });
@@ -44,7 +44,7 @@ export function useRestoreFlow(onRestoreEnd?: (isComplete: boolean) => void): Re
     if (plan !== null) setStep(plan.hasChanges ? { name: 'preview', plan } : { name: 'upToDate', plan });
   });
 
-  const restoring = useAsyncAction(async (request: RestoreRequest) => {
+  const restoreAction = useAsyncAction(async (request: RestoreRequest) => {
     setStep({ name: 'restoring', fraction: 0 });
     const result = await actions.restoreBackup(request.plan, {
       continuingGameIds: request.continuingGameIds,
@@ -55,5 +55,10 @@ export function useRestoreFlow(onRestoreEnd?: (isComplete: boolean) => void): Re
     onRestoreEnd?.(result.ok);
   });
 
-  return { step, isPicking: picking.isPending, pickFile: picking.run, restoreBackup: restoring.run };
+  return {
+    step,
+    isPicking: pickAction.isPending,
+    pickFile: pickAction.run,
+    restoreBackup: restoreAction.run,
+  };
 }

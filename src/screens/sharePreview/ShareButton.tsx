@@ -11,15 +11,16 @@ const FILE_NAME = 'canasta-scorecard.png';
 /** `pngBytes` is null while the image is being drawn. */
 export function ShareButton({ pngBytes }: { pngBytes: Uint8Array | null }) {
   const { t } = useI18n();
-  const { files } = useServices();
+  const { files, logFailure } = useServices();
   const [hasFailed, setHasFailed] = useState(false);
 
   const shareImage = useAsyncAction(async () => {
     if (pngBytes === null) return;
     setHasFailed(false);
-    await files
-      .shareFile({ name: FILE_NAME, type: 'png', chunks: [pngBytes] })
-      .catch(() => setHasFailed(true));
+    await files.shareFile({ name: FILE_NAME, type: 'png', chunks: [pngBytes] }).catch((error: unknown) => {
+      logFailure('shareFile', error);
+      setHasFailed(true);
+    });
   });
 
   return (

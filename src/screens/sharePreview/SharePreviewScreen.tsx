@@ -7,13 +7,13 @@ import { useAppState } from '../../store/StoreContext';
 import { BackButton } from '../../ui/BackButton';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
-import { ScreenFooter } from '../../ui/ScreenFrame';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { useAppNavigation } from '../common/useAppNavigation';
 import { ScorecardPreview } from './ScorecardPreview';
 import { ShareButton } from './ShareButton';
 import { useScorecard } from './useScorecard';
 import { useScorecardImage } from './useScorecardImage';
+import { ScreenFooter } from '../../ui/ScreenFooter';
 
 function SharePreviewHeader() {
   const { t } = useI18n();

@@ -10,21 +10,24 @@ export type ScorecardImageState =
 
 /** Draws `scorecard`, and never returns the image of an earlier one. */
 export function useScorecardImage(scorecard: Scorecard): ScorecardImageState {
-  const { fonts } = useServices();
+  const { fonts, logFailure } = useServices();
   const [outcome, setOutcome] = useState<{ scorecard: Scorecard; image: ScorecardImage | null } | null>(null);
   const isSettled = outcome?.scorecard === scorecard;
 
   useEffect(() => {
     if (isSettled) return undefined;
     let isCurrent = true;
-    function settleOutcome(image: ScorecardImage | null) {
+    function storeImage(image: ScorecardImage | null) {
       if (isCurrent) setOutcome({ scorecard, image });
     }
-    renderScorecardImage(scorecard, fonts).then(settleOutcome, () => settleOutcome(null));
+    renderScorecardImage(scorecard, fonts).then(storeImage, (error: unknown) => {
+      logFailure('renderScorecardImage', error);
+      storeImage(null);
+    });
     return () => {
       isCurrent = false;
     };
-  }, [fonts, scorecard, isSettled]);
+  }, [fonts, logFailure, scorecard, isSettled]);
 
   if (!isSettled) return { status: 'drawing' };
   if (outcome.image === null) return { status: 'failed', retry: () => setOutcome(null) };

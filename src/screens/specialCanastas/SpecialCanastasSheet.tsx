@@ -8,6 +8,7 @@ import { DoneFooter } from '../common/DoneFooter';
 import { TeamHeadings } from '../common/TeamHeadings';
 import { TeamToggleRow } from '../common/TeamToggleRow';
 import { useModernAmericanDraft } from '../common/useModernAmericanDraft';
+import { SCORING_WILD_CANASTA_TYPES } from '../../domain/modernAmerican/modernAmericanTeamHand';
 
 export function SpecialCanastasSheet({ route }: ScreenProps<'SpecialCanastas'>) {
   const { t } = useI18n();
@@ -34,7 +35,7 @@ export function SpecialCanastasSheet({ route }: ScreenProps<'SpecialCanastas'>) 
       <AppText role="heading" variant="label" align="center">
         {t('specials.wildCanasta')}
       </AppText>
-      {(['mixed', 'allJokers', 'allTwos'] as const).map((type) => (
+      {SCORING_WILD_CANASTA_TYPES.map((type) => (
         <TeamToggleRow
           key={type}
           game={game}

@@ -1,5 +1,5 @@
 import { getLiveScores, openModernAmericanHandEntry } from '../../../test/handActions';
-import { getNames } from '../../../test/screenQueries';
+import { getAccessibleNames } from '../../../test/screenQueries';
 import { pressButton, pressRadio } from '../../../test/userActions';
 
 test("the picker shows each hand's cards and value", async () => {
@@ -7,7 +7,7 @@ test("the picker shows each hand's cards and value", async () => {
 
   await pressButton('Special hand');
 
-  expect(getNames(/, \d,\d00$/)).toEqual([
+  expect(getAccessibleNames(/, \d,\d00$/)).toEqual([
     'Wild pairs, Seven pairs with aces, sevens and one wild pair, 2,000',
     'Pairs, Seven pairs, no wild cards, 2,500',
     'Miami pairs, Seven pairs with aces, sevens and both wild pairs, 2,500',

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { SPECIAL_HANDS, type SpecialHand } from '../../domain/modernAmerican/modernAmericanRules';
 import { useI18n } from '../../i18n/I18nContext';
 import type { ScreenProps } from '../../navigation/routes';
-import { CloseButton } from '../../ui/BackButton';
 import { ListCard } from '../../ui/Card';
 import { OptionRow } from '../../ui/OptionRow';
 import { Sheet } from '../../ui/Sheet';
@@ -10,6 +9,7 @@ import { useGoBack } from '../../ui/useGoBack';
 import { TeamPicker } from '../common/TeamPicker';
 import { useModernAmericanDraft } from '../common/useModernAmericanDraft';
 import { SpecialHandOption } from './SpecialHandOption';
+import { CloseButton } from '../../ui/CloseButton';
 
 export function SpecialHandSheet({ route }: ScreenProps<'SpecialHand'>) {
   const { t } = useI18n();

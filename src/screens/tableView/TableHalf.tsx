@@ -11,6 +11,7 @@ import { ScoreText } from '../../ui/ScoreText';
 import { TEAM_COLOR_NAMES } from '../../ui/theme/colors';
 import { SCREEN_MARGIN } from '../../ui/theme/metrics';
 import { useColors } from '../../ui/theme/ThemeContext';
+import { describeTeamTotal } from '../common/describeTeamTotal';
 
 /** One team's total and minimum. The text is sized by the window, so the system text size does not apply. */
 export function TableHalf({ game, teamIndex }: { game: Game; teamIndex: TeamIndex }) {
@@ -26,12 +27,7 @@ export function TableHalf({ game, teamIndex }: { game: Game; teamIndex: TeamInde
 
   return (
     <View style={styles.half}>
-      <View
-        accessible
-        role="heading"
-        aria-label={t('scoreboard.teamTotal', { team: name, total })}
-        style={styles.total}
-      >
+      <View accessible role="heading" aria-label={describeTeamTotal(game, teamIndex, t)} style={styles.total}>
         <View style={styles.row}>
           <Suit suit={TEAM_SUITS[teamIndex]} size={labelSize * 0.75} color={colors[colorName]} />
           <AppText

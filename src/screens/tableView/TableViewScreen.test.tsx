@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { buildEntries } from '../../../test/builders';
 import { openScoreboard } from '../../../test/handActions';
-import { getNames, getTotals } from '../../../test/screenQueries';
+import { getAccessibleNames, getTotals } from '../../../test/screenQueries';
 import { pressButton } from '../../../test/userActions';
 
 async function openTableView() {
@@ -20,12 +20,22 @@ function listUpsideDownTotals() {
   return getTotals().filter((name) => isUpsideDown(screen.getByLabelText(name)));
 }
 
-test('the totals, the minimums and the dealer are shown', async () => {
+test('both totals are shown', async () => {
   await openTableView();
 
   expect(screen.getByRole('heading', { name: 'Team A: 3,000' })).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'Team B: −250' })).toBeOnTheScreen();
-  expect(getNames(/opens with/)).toEqual(['Team A opens with 120', 'Team B opens with 50']);
+});
+
+test('both opening minimums are shown', async () => {
+  await openTableView();
+
+  expect(getAccessibleNames(/opens with/)).toEqual(['Team A opens with 120', 'Team B opens with 50']);
+});
+
+test('the next dealer is shown', async () => {
+  await openTableView();
+
   expect(screen.getByText('Cara deals hand 2')).toBeOnTheScreen();
 });
 

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useI18n } from '../../i18n/I18nContext';
 import type { ScreenProps } from '../../navigation/routes';
-import { CloseButton } from '../../ui/BackButton';
 import { BrandPanel } from '../../ui/BrandPanel';
 import { IconButton } from '../../ui/IconButton';
 import { LightStatusBar } from '../../ui/LightStatusBar';
@@ -13,6 +12,7 @@ import { useGameSnapshot } from '../common/useGameSnapshot';
 import { useKeepAwakeWhileFocused } from '../common/useKeepAwakeWhileFocused';
 import { DealerPill } from './DealerPill';
 import { TableHalf } from './TableHalf';
+import { CloseButton } from '../../ui/CloseButton';
 
 export function TableViewScreen({ route }: ScreenProps<'TableView'>) {
   const { t } = useI18n();

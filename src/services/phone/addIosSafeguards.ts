@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from '../KeyValueStorage';
-import { logFailure } from './logFailure';
+import { createFailureLogger } from './logFailure';
 
 /**
  * A longer value has its own file, which is replaced atomically; the others share one manifest. When a value
@@ -44,7 +44,7 @@ export function addIosSafeguards(storage: KeyValueStorage): KeyValueStorage {
       } catch (error) {
         // A new key stays in the in-memory manifest when saving the manifest fails. Unless it is removed, a
         // retry succeeds without saving the manifest, and the next save of the manifest stores the failed value.
-        if (!storedKeys.has(key)) await storage.removeItems([key]).catch(logFailure('removeItems'));
+        if (!storedKeys.has(key)) await storage.removeItems([key]).catch(createFailureLogger('removeItems'));
         throw error;
       }
       storedKeys.add(key);

@@ -11,7 +11,7 @@ import { hideAsync } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance, Platform } from 'react-native';
 import type { DeviceService, HapticKind } from '../DeviceService';
-import { logFailure } from './logFailure';
+import { createFailureLogger } from './logFailure';
 
 const IOS_HAPTICS: Record<HapticKind, () => Promise<void>> = {
   tap: () => impactAsync(ImpactFeedbackStyle.Light),
@@ -33,16 +33,16 @@ export function createDeviceService(): DeviceService {
     playHaptic(kind) {
       const playback =
         Platform.OS === 'android' ? performAndroidHapticsAsync(ANDROID_HAPTICS[kind]) : IOS_HAPTICS[kind]();
-      playback.catch(logFailure('playHaptic'));
+      playback.catch(createFailureLogger('playHaptic'));
     },
 
     keepScreenAwake() {
       // The screen stays awake while any tag is active, so each caller gets its own.
       wakeLockCount += 1;
       const tag = `wakeLock${wakeLockCount}`;
-      activateKeepAwakeAsync(tag).catch(logFailure('activateKeepAwakeAsync'));
+      activateKeepAwakeAsync(tag).catch(createFailureLogger('activateKeepAwakeAsync'));
       return () => {
-        deactivateKeepAwake(tag).catch(logFailure('deactivateKeepAwake'));
+        deactivateKeepAwake(tag).catch(createFailureLogger('deactivateKeepAwake'));
       };
     },
 
@@ -51,11 +51,11 @@ export function createDeviceService(): DeviceService {
     },
 
     setBackgroundColor(color) {
-      setBackgroundColorAsync(color).catch(logFailure('setBackgroundColorAsync'));
+      setBackgroundColorAsync(color).catch(createFailureLogger('setBackgroundColorAsync'));
     },
 
     hideSplashScreen() {
-      hideAsync().catch(logFailure('hideSplashScreen'));
+      hideAsync().catch(createFailureLogger('hideSplashScreen'));
     },
   };
 }

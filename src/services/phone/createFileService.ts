@@ -39,7 +39,7 @@ function deleteTemporaryCopy(file: File): void {
   try {
     file.delete();
   } catch (error) {
-    logFailure('deleteTemporaryCopy')(error);
+    logFailure('deleteTemporaryCopy', error);
   }
 }
 

@@ -5,6 +5,7 @@ import { createStorage } from './createStorage';
 import { createDeviceService } from './createDeviceService';
 import { createFileService } from './createFileService';
 import { bundledFontService } from './bundledFontService';
+import { logFailure } from './logFailure';
 
 /** Creates every service except purchases, whose native module Expo Go lacks. */
 export function createPhoneServices(): Omit<Services, 'purchases'> {
@@ -14,6 +15,7 @@ export function createPhoneServices(): Omit<Services, 'purchases'> {
     files: createFileService(),
     fonts: bundledFontService,
     device: createDeviceService(),
+    logFailure,
     getCurrentTime: () => new Date(),
     createId: randomUUID,
     getRandomNumber: Math.random,

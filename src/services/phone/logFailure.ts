@@ -1,6 +1,8 @@
+export function logFailure(operationName: string, error: unknown): void {
+  console.warn(`Operation failed: operationName=${operationName}`, error);
+}
+
 /** Returns a rejection handler for an operation whose failure the user need not see. */
-export function logFailure(operationName: string): (error: unknown) => void {
-  return (error) => {
-    console.warn(`Operation failed: operationName=${operationName}`, error);
-  };
+export function createFailureLogger(operationName: string): (error: unknown) => void {
+  return (error) => logFailure(operationName, error);
 }

@@ -10,7 +10,7 @@ export const MAX_BACKUP_BYTE_COUNT = 200_000_000;
 /** The fields of a team's hand that differ from the empty hand of its variant. */
 export type BackupTeamHand = Record<string, unknown>;
 
-export interface BackupHand extends Pick<Hand, 'id' | 'createdAt'> {
+interface BackupHand extends Pick<Hand, 'id' | 'createdAt'> {
   entries: Pair<BackupTeamHand>;
 }
 

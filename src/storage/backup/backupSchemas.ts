@@ -12,15 +12,15 @@ import { BACKUP_FORMAT_VERSION, type BackupGame } from './backupFormat';
 export type BackupHeader = Omit<Backup, 'games'> & { games: unknown[] };
 
 // An ID becomes a segment of a storage key and a property name.
-const id = Joi.string()
+const idSchema = Joi.string()
   .pattern(/^[\w-]{1,64}$/)
   .invalid(...Object.getOwnPropertyNames(Object.prototype));
 
-const timestamp = Joi.any().custom((value: unknown, helpers) =>
+const timestampSchema = Joi.any().custom((value: unknown, helpers) =>
   isTimestamp(value) ? value : helpers.error('any.invalid'),
 );
 
-const rules = Joi.alternatives().conditional('.variant', {
+const rulesSchema = Joi.alternatives().conditional('.variant', {
   switch: VARIANTS.map((variant) => ({ is: variant, then: RULE_SET_SCHEMAS[variant] })),
 });
 
@@ -35,47 +35,47 @@ function createPairSchema(item: Joi.Schema): Joi.ArraySchema {
   return Joi.array().items(item).length(2);
 }
 
-const group = Joi.object({
-  id,
+const groupSchema = Joi.object({
+  id: idSchema,
   name: createNameSchema('group'),
-  rules,
-  createdAt: timestamp,
-  updatedAt: timestamp,
+  rules: rulesSchema,
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
 });
 
-const player = Joi.object({
-  id,
-  groupId: id,
+const playerSchema = Joi.object({
+  id: idSchema,
+  groupId: idSchema,
   name: createNameSchema('player'),
   hidden: Joi.boolean(),
-  createdAt: timestamp,
-  updatedAt: timestamp,
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
 });
 
 // `validateGameSetup` applies the rules for team names.
-const teamName = Joi.string().custom(normalizeName);
+const teamNameSchema = Joi.string().custom(normalizeName);
 
 export const BACKUP_HEADER_SCHEMA = Joi.object<BackupHeader & { formatVersion: number }>({
   formatVersion: Joi.valid(BACKUP_FORMAT_VERSION),
-  createdAt: timestamp,
-  groups: Joi.array().items(group).min(1).unique('id'),
-  players: Joi.array().items(player).unique('id'),
+  createdAt: timestampSchema,
+  groups: Joi.array().items(groupSchema).min(1).unique('id'),
+  players: Joi.array().items(playerSchema).unique('id'),
   games: Joi.array(),
 });
 
 export const BACKUP_GAME_SCHEMA = Joi.object<BackupGame>({
-  id,
-  groupId: id,
-  teams: createPairSchema(Joi.object({ name: teamName, playerIds: createPairSchema(id) })),
+  id: idSchema,
+  groupId: idSchema,
+  teams: createPairSchema(Joi.object({ name: teamNameSchema, playerIds: createPairSchema(idSchema) })),
   firstDealerSeat: Joi.number(),
   startingTotals: createPairSchema(Joi.number()),
-  rulesSnapshot: rules,
+  rulesSnapshot: rulesSchema,
   status: Joi.valid('active', 'finished', 'abandoned'),
-  startedAt: timestamp,
-  finishedAt: timestamp.allow(null),
-  updatedAt: timestamp,
+  startedAt: timestampSchema,
+  finishedAt: timestampSchema.allow(null),
+  updatedAt: timestampSchema,
   hands: Joi.array()
-    .items(Joi.object({ id, createdAt: timestamp, entries: createPairSchema(Joi.object()) }))
+    .items(Joi.object({ id: idSchema, createdAt: timestampSchema, entries: createPairSchema(Joi.object()) }))
     .unique('id'),
 });
 

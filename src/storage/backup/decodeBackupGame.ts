@@ -5,9 +5,9 @@ import { mapPair } from '../../domain/pair';
 import type { Player } from '../../domain/profile';
 import { createFailure, createSuccess, type Result } from '../../domain/result';
 import { createEmptyTeamHand, type TeamHand } from '../../domain/teamHand';
-import { isRecord } from '../shapeChecks';
 import type { BackupTeamHand } from './backupFormat';
 import { applySchema, BACKUP_GAME_SCHEMA } from './backupSchemas';
+import { isRecord } from '../../domain/isRecord';
 
 /** An omitted field counts as empty, so ignoring a misspelled field would silently change the score. */
 function hasOnlyKnownFields(entry: BackupTeamHand, emptyTeamHand: TeamHand): boolean {

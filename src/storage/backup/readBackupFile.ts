@@ -2,13 +2,14 @@ import type { Game } from '../../domain/game';
 import type { Backup } from '../../domain/restore/backup';
 import { createFailure, createSuccess, type Result } from '../../domain/result';
 import type { PickedFile } from '../../services/FileService';
-import { attempt } from '../attempt';
+import { catchAsFailure } from '../catchAsFailure';
 import { parseJson } from '../parseJson';
 import { yieldToEventLoop } from '../yieldToEventLoop';
-import { isRecord } from '../shapeChecks';
 import { BACKUP_APP_ID, BACKUP_FORMAT_VERSION, MAX_BACKUP_BYTE_COUNT } from './backupFormat';
 import { applySchema, BACKUP_HEADER_SCHEMA, type BackupHeader } from './backupSchemas';
 import { decodeBackupGame } from './decodeBackupGame';
+import type { Services } from '../../services/Services';
+import { isRecord } from '../../domain/isRecord';
 
 const GAME_BATCH_SIZE = 10;
 
@@ -68,12 +69,13 @@ async function decodeGames(
 
 /** Validates all of `file`. `onProgress` receives the validated fraction of its games. */
 export async function readBackupFile(
+  services: Services,
   file: PickedFile,
   onProgress?: (fraction: number) => void,
 ): Promise<Result<Backup, BackupFileError>> {
   if (file.byteCount > MAX_BACKUP_BYTE_COUNT) return createFailure({ code: 'fileTooLarge' });
   onProgress?.(0);
-  const text = await attempt('fileUnreadable', () => file.readText());
+  const text = await catchAsFailure(services, 'fileUnreadable', () => file.readText());
   if (!text.ok) return text;
 
   const header = parseHeader(text.value);

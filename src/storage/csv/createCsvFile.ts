@@ -28,9 +28,9 @@ const LEADING_COLUMNS = [
 const TRAILING_COLUMNS = ['score', 'total', 'result'] as const;
 
 /** `game` and `hand` are numbers from 1, `total` is the running total, and `result` is that of the game. */
-export type CsvColumn = (typeof LEADING_COLUMNS)[number] | (typeof TRAILING_COLUMNS)[number];
+type CsvColumn = (typeof LEADING_COLUMNS)[number] | (typeof TRAILING_COLUMNS)[number];
 
-export type CsvResult = 'won' | 'lost' | 'active';
+type CsvResult = 'won' | 'lost' | 'active';
 
 export interface CsvOptions {
   /** Spreadsheets expect a semicolon in locales whose decimal separator is a comma. */

@@ -1,5 +1,5 @@
 import { createFailure, createSuccess } from '../../domain/result';
-import { attempt } from '../../storage/attempt';
+import { catchAsFailure } from '../../storage/catchAsFailure';
 import { createBackupFile } from '../../storage/backup/createBackupFile';
 import { createCsvFile } from '../../storage/csv/createCsvFile';
 import { filterGroupGameKeys } from '../../storage/keys';
@@ -28,13 +28,11 @@ export function createExportActions(
 
       const createdAt = services.getCurrentTime().toISOString();
       const file = await createBackupFile(profile, games, createdAt);
-      const share = await attempt('shareFailed', () => services.files.shareFile(file));
+      const share = await catchAsFailure(services, 'shareFailed', () => services.files.shareFile(file));
       if (!share.ok) return share;
 
       const result = await enqueue(() => commitSettings(context, { lastBackupAt: createdAt }));
-      return result.ok
-        ? createSuccess({ gameCount: games.length, unreadableGameCount: unreadableKeys.length })
-        : result;
+      return result.ok ? createSuccess({ unreadableGameCount: unreadableKeys.length }) : result;
     },
 
     async exportCsv(groupId, options) {
@@ -47,7 +45,7 @@ export function createExportActions(
 
       const { players } = selectProfile(snapshot.value);
       const file = await createCsvFile(games, players, options, services.getCurrentTime().toISOString());
-      return attempt('shareFailed', () => services.files.shareFile(file));
+      return catchAsFailure(services, 'shareFailed', () => services.files.shareFile(file));
     },
   };
 }

@@ -1,4 +1,4 @@
-import { findHand, type Game } from '../../domain/game';
+import { getHandIndex, findHand, type Game } from '../../domain/game';
 import { removeHand, upsertHand } from '../../domain/gameTransitions';
 import { isDeepEqual } from '../../domain/isDeepEqual';
 import { createFailure } from '../../domain/result';
@@ -49,7 +49,7 @@ export function createHandActions(context: ActionContext): HandActions {
 
         return commitHandChange(game, change.value, {
           kind: existingHand ? 'edited' : 'added',
-          handIndex: existingHand?.index ?? game.hands.length,
+          handIndex: getHandIndex(game, handId),
           previousGame: game,
         });
       }),

@@ -1,6 +1,6 @@
 import type { Profile } from '../../domain/profile';
 import { createGroup, createProfile } from '../../domain/profileTransitions';
-import { attempt } from '../../storage/attempt';
+import { catchAsFailure } from '../../storage/catchAsFailure';
 import { readLaunchData, type LaunchData, type StoredLaunchData } from '../../storage/readLaunchData';
 import type { ActionContext } from '../ActionContext';
 import type { LaunchActions } from '../AppActions';
@@ -54,7 +54,7 @@ export function createLaunchActions(context: ActionContext): LaunchActions {
     }
   }
 
-  async function launch(defaultGroupName: string): Promise<void> {
+  async function launchApp(defaultGroupName: string): Promise<void> {
     if (getState().launchStatus === 'ready') return;
     gameLoader.setRemainingKeys(null);
     setState({
@@ -64,13 +64,13 @@ export function createLaunchActions(context: ActionContext): LaunchActions {
       unreadableGameKeys: [],
     });
 
-    const result = await attempt('readFailed', () => readLaunchData(services.storage));
+    const result = await catchAsFailure(services, 'readFailed', () => readLaunchData(services.storage));
     if (result.ok) openLaunchData(result.value, defaultGroupName);
     else setState({ launchStatus: 'readFailed' });
   }
 
   return {
-    launch: (defaultGroupName) => enqueue(() => launch(defaultGroupName)),
+    launch: (defaultGroupName) => enqueue(() => launchApp(defaultGroupName)),
 
     waitUntilGamesLoaded: gameLoader.loadRemainingGames,
 

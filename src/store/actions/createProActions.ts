@@ -19,7 +19,7 @@ export function createProActions(context: ActionContext): ProActions {
     });
   }
 
-  async function settleOutcome<Outcome>(outcome: Outcome, isOwned: boolean): Promise<ActionResult<Outcome>> {
+  async function unlockIfOwned<Outcome>(outcome: Outcome, isOwned: boolean): Promise<ActionResult<Outcome>> {
     const result = isOwned ? await unlockPro() : SUCCESS;
     return result.ok ? createSuccess(outcome) : result;
   }
@@ -31,12 +31,12 @@ export function createProActions(context: ActionContext): ProActions {
 
     async buyPro() {
       const outcome = await services.purchases.buy();
-      return settleOutcome(outcome, outcome.status === 'purchased');
+      return unlockIfOwned(outcome, outcome.status === 'purchased');
     },
 
     async restorePro() {
       const outcome = await services.purchases.restore();
-      return settleOutcome(outcome, outcome === true);
+      return unlockIfOwned(outcome, outcome === true);
     },
   };
 }

@@ -6,7 +6,7 @@ import { findContradiction } from '../../domain/restore/findContradiction';
 import { listGameWrites } from '../../domain/restore/listGameWrites';
 import { planRestore } from '../../domain/restore/planRestore';
 import { createSuccess, type Result } from '../../domain/result';
-import { attempt } from '../../storage/attempt';
+import { catchAsFailure } from '../../storage/catchAsFailure';
 import { createContentFailure, readBackupFile } from '../../storage/backup/readBackupFile';
 import { writeRestoredGames } from '../../storage/backup/writeRestoredGames';
 import { getGameKey } from '../../storage/keys';
@@ -42,7 +42,7 @@ export function createRestoreActions(
   async function commitGames(games: readonly Game[], onProgress?: ProgressListener): Promise<CommitResult> {
     const unreadableKeys = new Set(getState().unreadableGameKeys);
     const writtenGames: Game[] = [];
-    const result = await attempt('writeFailed', () =>
+    const result = await catchAsFailure(services, 'writeFailed', () =>
       writeRestoredGames(services, games, unreadableKeys, (game) => writtenGames.push(game), onProgress),
     );
     for (const game of writtenGames) unreadableKeys.delete(getGameKey(game));
@@ -70,11 +70,11 @@ export function createRestoreActions(
 
   return {
     async pickBackup(onProgress) {
-      const file = await attempt('fileUnreadable', () => services.files.pickFile());
+      const file = await catchAsFailure(services, 'fileUnreadable', () => services.files.pickFile());
       if (!file.ok) return file;
       if (file.value === null) return createSuccess(null);
 
-      const backup = await readBackupFile(file.value, onProgress);
+      const backup = await readBackupFile(services, file.value, onProgress);
       if (!backup.ok) return backup;
       const snapshot = await getStateWithAllGames(context);
       if (!snapshot.ok) return snapshot;

@@ -1,6 +1,6 @@
 import { mapPair, TEAM_INDEXES, type Pair } from '../../domain/pair';
 
-export interface ChartPoint {
+interface ChartPoint {
   x: number;
   y: number;
 }

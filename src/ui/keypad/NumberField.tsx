@@ -10,6 +10,7 @@ import { useColors } from '../theme/ThemeContext';
 import { Touchable } from '../Touchable';
 import { useColumnWidth } from '../useContentWidth';
 import type { NumberInput } from './numberInput';
+import { MINUS_SIGN } from '../../i18n/createFormatters';
 
 /** The part of a column that padding and `trailing` take. */
 const RESERVED_WIDTH = 60;
@@ -17,7 +18,7 @@ const RESERVED_WIDTH = 60;
 /** Shows the terms before the current one as their subtotal, so a long sum always fits. */
 function formatInput(input: NumberInput, formatNumber: (value: number) => string): string {
   if (input.completedTerms.length === 0)
-    return (input.isNegative ? '−' : '') + formatNumber(Number(input.currentTerm));
+    return (input.isNegative ? MINUS_SIGN : '') + formatNumber(Number(input.currentTerm));
   const subtotal = input.completedTerms.reduce((total, term) => total + Number(term), 0);
   return `${formatNumber(subtotal)} + ${input.currentTerm}`.trimEnd();
 }

@@ -6,7 +6,7 @@ export interface TeamNumberInput {
   /** Null while the keypad is hidden. */
   focusedTeamIndex: TeamIndex | null;
   getInput: (teamIndex: TeamIndex) => NumberInput | null;
-  focusTeam: (teamIndex: TeamIndex, input?: NumberInput) => void;
+  focusTeam: (teamIndex: TeamIndex) => void;
   keypadProps: { onPressKey: (key: KeypadKey) => void; onNext: () => void; onHide: () => void };
 }
 
@@ -18,14 +18,14 @@ export function useTeamNumberInput(
 ): TeamNumberInput {
   const [focus, setFocus] = useState<{ teamIndex: TeamIndex; input: NumberInput } | null>(null);
 
-  function focusTeam(teamIndex: TeamIndex, input = createNumberInput(values[teamIndex])) {
-    setFocus({ teamIndex, input });
+  function focusTeam(teamIndex: TeamIndex) {
+    setFocus({ teamIndex, input: createNumberInput(values[teamIndex]) });
   }
 
   function pressKey(key: KeypadKey) {
     if (!focus) return;
     const input = applyKey(focus.input, key, maxDigitCount);
-    focusTeam(focus.teamIndex, input);
+    setFocus({ ...focus, input });
     onChange(focus.teamIndex, getInputValue(input));
   }
 

@@ -33,9 +33,9 @@ const initialDataArbitrary = fc.constantFrom('group-1', 'group-2').map((currentG
   ],
 }));
 
-/** `fail` rejects one write. `cutOff` loses that write and all later ones, as when the app is killed. */
+/** `fail` rejects one write. `terminate` loses that write and all later ones, as when the app is killed. */
 const faultArbitrary = fc.record({
-  kind: fc.constantFrom('none', 'none', 'none', 'fail', 'cutOff'),
+  kind: fc.constantFrom('none', 'none', 'none', 'fail', 'terminate'),
   writeIndex: fc.constantFrom(0, 0, 1, 2),
 });
 
@@ -51,7 +51,7 @@ async function runWithFault(store, { kind, writeIndex }, runAction) {
   store.storage.failWrites(() => {
     const attemptIndex = attemptCount++;
     return (
-      (kind === 'fail' && attemptIndex === writeIndex) || (kind === 'cutOff' && attemptIndex >= writeIndex)
+      (kind === 'fail' && attemptIndex === writeIndex) || (kind === 'terminate' && attemptIndex >= writeIndex)
     );
   });
   const result = await runAction();
@@ -68,7 +68,7 @@ function assertAfterEachStep(checkStep) {
       const result = await runWithFault(store, fault, () => runCommand(store, command));
       const relaunched = await relaunchStore(store);
       checkStep({ store, relaunched, command, result, previousState });
-      if (fault.kind === 'cutOff') store = relaunched;
+      if (fault.kind === 'terminate') store = relaunched;
     }
   });
   return fc.assert(property, RUN_OPTIONS);
@@ -160,7 +160,7 @@ describe('merging two phones that have diverged', () => {
         initialData: initialDataArbitrary,
         commands: fc.tuple(commandsArbitrary, commandsArbitrary),
       }),
-      fc.record({ kind: fc.constant('cutOff'), writeIndex: fc.nat(6) }),
+      fc.record({ kind: fc.constant('terminate'), writeIndex: fc.nat(6) }),
       fc.nat(1),
       async ({ initialData, commands }, fault, candidateIndex) => {
         const source = await launchAndRun(initialData, commands[0]);

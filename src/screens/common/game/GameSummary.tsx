@@ -11,6 +11,7 @@ import { getTeamColors } from '../../../ui/theme/colors';
 import { useColors } from '../../../ui/theme/ThemeContext';
 import { Touchable } from '../../../ui/Touchable';
 import { usePlayerNames } from '../usePlayerNames';
+import { describeTeamTotal } from '../describeTeamTotal';
 
 const MAX_TOTAL_WIDTH = 120;
 
@@ -24,9 +25,7 @@ export function GameSummary({ game, onPress }: { game: Game; onPress: () => void
   const variantName = t(`variants.${game.rulesSnapshot.variant}`);
   const labelParts = [
     date,
-    ...TEAM_INDEXES.map((index) =>
-      t('scoreboard.teamTotal', { team: game.teams[index].name, total: totals[index] }),
-    ),
+    ...TEAM_INDEXES.map((index) => describeTeamTotal(game, index, t)),
     ...(game.winnerTeamIndex === null
       ? []
       : [t('result.winnerIs', { team: game.teams[game.winnerTeamIndex].name })]),

@@ -21,6 +21,7 @@ import { useColumnWidth, useContentWidth } from '../../../ui/useContentWidth';
 import { RematchButton } from '../RematchButton';
 import { useAppNavigation } from '../useAppNavigation';
 import { usePlayerNames } from '../usePlayerNames';
+import { describeTeamTotal } from '../describeTeamTotal';
 
 /** Shrinks the font until the longest word fits on one line. */
 function WinnerName({ name }: { name: string }) {
@@ -71,14 +72,7 @@ export function WinnerBanner({ game, winnerTeamIndex }: { game: Game; winnerTeam
       </View>
       <TeamColumns>
         {(teamIndex) => (
-          <View
-            accessible
-            aria-label={t('scoreboard.teamTotal', {
-              team: game.teams[teamIndex].name,
-              total: totals[teamIndex],
-            })}
-            style={styles.total}
-          >
+          <View accessible aria-label={describeTeamTotal(game, teamIndex, t)} style={styles.total}>
             <TeamLabel teamIndex={teamIndex} name={game.teams[teamIndex].name} />
             <ScoreText
               size={42}

@@ -11,6 +11,7 @@ import {
   describeMinimums,
 } from './describeSharedFields';
 import type { RuleSection } from './RuleSection';
+import { SCORING_WILD_CANASTA_TYPES } from '../../../domain/modernAmerican/modernAmericanTeamHand';
 
 const RED_THREE: CardFace = { rank: '3', suit: 'heart' };
 const BLACK_THREE: CardFace = { rank: '3', suit: 'spade' };
@@ -73,7 +74,7 @@ function describeModernAmericanSections(rules: RuleSet, t: TFunction): RuleSecti
       fields: [
         describeBonus('sevensCanasta', t('scoreLines.sevensCanastas'), t('rules.withoutWildCards'), seven),
         describeBonus('acesCanasta', t('scoreLines.acesCanastas'), t('rules.withoutWildCards'), ace),
-        ...(['mixed', 'allJokers', 'allTwos'] as const).map((type) =>
+        ...SCORING_WILD_CANASTA_TYPES.map((type) =>
           describeBonus(
             `wildCanastas.${type}`,
             t('specials.wildCanasta'),

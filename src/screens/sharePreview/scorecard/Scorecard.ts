@@ -3,7 +3,7 @@ import type { Pair, TeamIndex } from '../../../domain/pair';
 /** In pixels. */
 export const SCORECARD_SIZE = { width: 1080, height: 1350 };
 
-export interface ScorecardTeam {
+interface ScorecardTeam {
   name: string;
   players: string;
   total: string;
@@ -14,7 +14,7 @@ export interface ScorecardStatistic {
   label: string;
 }
 
-export interface ScorecardChart {
+interface ScorecardChart {
   runningTotals: readonly Pair<number>[];
   target: number;
   targetLabel: string;

@@ -1,9 +1,7 @@
 import { finishTransaction, type Purchase } from 'expo-iap';
 import type { EntitlementHandler } from '../../PurchaseService';
-import { logFailure } from '../logFailure';
-
-/** The product ID in App Store Connect and in the Play Console. */
-export const PRO_PRODUCT_ID = 'canasta_pro';
+import { createFailureLogger } from '../logFailure';
+import { PRO_PRODUCT_ID } from './proProductId';
 
 export type Ownership = 'purchased' | 'pending' | 'none';
 
@@ -27,14 +25,14 @@ export function createEntitlementReporter(): EntitlementReporter {
     const isPersisted = results.length > 0 && results.every(Boolean);
     if (!isPersisted || isAcknowledged(purchase)) return;
     // Not awaited: Pro is unlocked already, and the next query repeats a failed acknowledgement.
-    finishTransaction({ purchase, isConsumable: false }).catch(logFailure('finishTransaction'));
+    finishTransaction({ purchase, isConsumable: false }).catch(createFailureLogger('finishTransaction'));
   }
 
   function reportPurchaseOnce(purchase: Purchase): Promise<void> {
     const report =
       reportsByPurchaseId.get(purchase.id) ??
       reportPurchase(purchase)
-        .catch(logFailure('reportPurchase'))
+        .catch(createFailureLogger('reportPurchase'))
         .finally(() => reportsByPurchaseId.delete(purchase.id));
     reportsByPurchaseId.set(purchase.id, report);
     return report;

@@ -45,7 +45,6 @@ async function startBuy(service) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   for (const value of Object.values(iap)) if (jest.isMockFunction(value)) value.mockReset();
   jest.spyOn(console, 'warn').mockImplementation();
   jest.spyOn(AppState, 'addEventListener').mockReturnValue({ remove: jest.fn() });
@@ -353,6 +352,7 @@ describe('subscribe', () => {
 
   test('repeats a failed acknowledgement when the app returns to the foreground', async () => {
     iap.getAvailablePurchases.mockResolvedValue([{ ...PURCHASE, isAcknowledgedAndroid: false }]);
+    iap.finishTransaction.mockRejectedValueOnce(new Error('Scripted failure: finishTransaction'));
     await createSubscribedService();
 
     emitAppState('active');

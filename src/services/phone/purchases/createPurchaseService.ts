@@ -11,8 +11,9 @@ import { AppState, Platform } from 'react-native';
 import type { BuyResult, Product, PurchaseService } from '../../PurchaseService';
 import { logFailure } from '../logFailure';
 import { convertPurchaseError, hasErrorCode } from './convertPurchaseError';
-import { createEntitlementReporter, PRO_PRODUCT_ID, type Ownership } from './createEntitlementReporter';
+import { createEntitlementReporter, type Ownership } from './createEntitlementReporter';
 import { createStoreConnection } from './createStoreConnection';
+import { PRO_PRODUCT_ID } from './proProductId';
 
 /** Resolves to false when the App Store could not be reached. May prompt for sign-in, so it has no timeout. */
 async function synchronizeAppStore(): Promise<boolean> {
@@ -21,7 +22,7 @@ async function synchronizeAppStore(): Promise<boolean> {
     return true;
   } catch (error) {
     if (hasErrorCode(error, ErrorCode.UserCancelled)) return true;
-    logFailure('restorePurchases')(error);
+    logFailure('restorePurchases', error);
     return false;
   }
 }

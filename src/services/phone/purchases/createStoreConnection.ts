@@ -16,7 +16,7 @@ export function createStoreConnection(addListeners: () => void): StoreConnection
   let hasListeners = false;
   let connection: Promise<void> | undefined;
 
-  async function connect(): Promise<void> {
+  async function connectToStore(): Promise<void> {
     if (!hasListeners) addListeners();
     hasListeners = true;
     // On failure, iOS resolves to false and Android rejects.
@@ -33,10 +33,10 @@ export function createStoreConnection(addListeners: () => void): StoreConnection
         }, STORE_TIMEOUT_MS);
       });
       try {
-        connection ??= connect();
+        connection ??= connectToStore();
         return await Promise.race([connection.then(sendRequest), timeout]);
       } catch (error) {
-        logFailure('runRequest')(error);
+        logFailure('runRequest', error);
         connection = undefined;
         return 'unavailable';
       } finally {

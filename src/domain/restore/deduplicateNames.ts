@@ -23,21 +23,23 @@ function createNumberedName(name: string, maxLength: number, takenKeys: Readonly
  * Makes the names of `records` unique. Those in `localRecords` keep their names.
  * A renamed record keeps its `updatedAt`, so restoring the same backup again changes nothing.
  */
-export function settleDuplicateNames<Item extends Group | Player>(
+export function deduplicateNames<Item extends Group | Player>(
   records: readonly Item[],
   localRecords: readonly Item[],
   kind: NameChange['kind'],
 ): { records: Item[]; nameChanges: NameChange[] } {
   const localNamesById = new Map(localRecords.map((record) => [record.id, record.name]));
   const localNameOwners = records.filter((record) => localNamesById.get(record.id) === record.name);
-  // Later entries win, so a local record owns its name, and otherwise the first record that has it.
-  const ownersByKey = new Map(
-    [...[...records].reverse(), ...localNameOwners].map((record) => [getNameKey(record.name), record]),
-  );
+  // A local record owns its name. Any other name belongs to the first record that has it.
+  const ownersByKey = new Map<string, Item>();
+  for (const record of [...localNameOwners, ...records]) {
+    const nameKey = getNameKey(record.name);
+    if (!ownersByKey.has(nameKey)) ownersByKey.set(nameKey, record);
+  }
   const takenKeys = new Set(ownersByKey.keys());
   const nameChanges: NameChange[] = [];
 
-  const settledRecords = records.map((record) => {
+  const uniqueRecords = records.map((record) => {
     if (ownersByKey.get(getNameKey(record.name)) === record) return record;
 
     const name = createNumberedName(record.name, MAX_NAME_LENGTHS[kind], takenKeys);
@@ -45,5 +47,5 @@ export function settleDuplicateNames<Item extends Group | Player>(
     nameChanges.push({ kind, previousName: record.name, name });
     return { ...record, name };
   });
-  return { records: settledRecords, nameChanges };
+  return { records: uniqueRecords, nameChanges };
 }

@@ -1,7 +1,7 @@
-import { settleDuplicateNames } from './settleDuplicateNames';
+import { deduplicateNames } from './deduplicateNames';
 
 function settleNames(records, localRecords) {
-  return settleDuplicateNames(records, localRecords, 'player').records.map((record) => record.name);
+  return deduplicateNames(records, localRecords, 'player').records.map((record) => record.name);
 }
 
 test('keeps the name of the local record even when the restored one is first', () => {
