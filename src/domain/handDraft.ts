@@ -40,6 +40,10 @@ export function hasDraftChanges(draft: HandDraft, game: Game): boolean {
   return !isDeepEqual(draft, createHandDraft(game, draft.handId));
 }
 
+export function isEmptyNewHand(draft: HandDraft, game: Game): boolean {
+  return !findHand(game, draft.handId) && isDeepEqual(draft.entries, getInitialEntries(game, draft.handId));
+}
+
 export function changeDraftEntry(
   draft: HandDraft,
   teamIndex: TeamIndex,

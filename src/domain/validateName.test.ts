@@ -9,7 +9,7 @@ test.each([
   expect(validateName(name, 'player', ['Ben'])).toEqual({ ok: true, value });
 });
 
-test.each(['', ' \n '])('rejects %j as empty', (name) => {
+test.each(['', ' \n ', '\u200B'])('rejects %j as empty', (name) => {
   expect(validateName(name, 'player', [])).toEqual({ ok: false, error: { code: 'empty' } });
 });
 

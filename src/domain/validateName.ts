@@ -4,7 +4,9 @@ import { createFailure, createSuccess, type Result } from './result';
 export const MAX_NAME_LENGTHS = { player: 30, group: 30, team: 24 };
 
 // A name is validated as an array of code points, because joi's string length counts UTF-16 code units.
-const CODE_POINTS_SCHEMA = Joi.array().min(1).max(Joi.ref('$maxLength'));
+const CODE_POINTS_SCHEMA = Joi.array().max(Joi.ref('$maxLength'));
+
+const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Cf}\p{Cc}]/u;
 
 export type NameKind = keyof typeof MAX_NAME_LENGTHS;
 
@@ -30,8 +32,10 @@ export function validateName(
   const normalizedName = normalizeName(name);
   const maxLength = MAX_NAME_LENGTHS[kind];
 
+  if (!VISIBLE_CHARACTER_PATTERN.test(normalizedName)) return createFailure({ code: 'empty' });
+
   const { error } = CODE_POINTS_SCHEMA.validate(Array.from(normalizedName), { context: { maxLength } });
-  if (error) return createFailure(normalizedName === '' ? { code: 'empty' } : { code: 'tooLong', maxLength });
+  if (error) return createFailure({ code: 'tooLong', maxLength });
 
   const nameKey = getNameKey(normalizedName);
   if (otherNames.some((otherName) => getNameKey(otherName) === nameKey))

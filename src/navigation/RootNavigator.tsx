@@ -30,7 +30,7 @@ import { useColors } from '../ui/theme/ThemeContext';
 import { createNavigationTheme } from './createNavigationTheme';
 import type { RootStackParams } from './routes';
 import { TabNavigator } from './TabNavigator';
-import { IsSheetOpenContext } from '../ui/IsSheetOpenContext';
+import { RootLayout } from './RootLayout';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
@@ -59,11 +59,14 @@ export function RootNavigator() {
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
         layout={({ state, descriptors, children }) => (
-          <IsSheetOpenContext
-            value={state.routes.some(({ key }) => descriptors[key]?.options.presentation === 'formSheet')}
+          <RootLayout
+            focusedRouteKey={state.routes[state.index]?.key}
+            isSheetOpen={state.routes.some(
+              ({ key }) => descriptors[key]?.options.presentation === 'formSheet',
+            )}
           >
             {children}
-          </IsSheetOpenContext>
+          </RootLayout>
         )}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />

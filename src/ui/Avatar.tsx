@@ -5,6 +5,9 @@ import { getTeamColors, TEAM_COLOR_NAMES } from './theme/colors';
 import { RADII } from './theme/metrics';
 import { useColors } from './theme/ThemeContext';
 
+/** The first character, with both halves of a flag or with an emoji's skin tone. */
+const INITIAL_PATTERN = /^([\u{1F1E6}-\u{1F1FF}]{2}|.[\u{1F3FB}-\u{1F3FF}]?)/u;
+
 interface AvatarProps {
   name: string;
   size?: number;
@@ -14,7 +17,7 @@ interface AvatarProps {
 /** A player's initial in a circle. */
 export function Avatar({ name, size = 40, teamIndex }: AvatarProps) {
   const colors = useColors();
-  const [initial = ''] = name;
+  const initial = INITIAL_PATTERN.exec(name)?.[0] ?? '';
   const backgroundColor =
     teamIndex === undefined ? colors.surfaceMuted : getTeamColors(colors, teamIndex).tint;
   return (

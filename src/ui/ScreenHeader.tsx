@@ -30,7 +30,7 @@ export function ScreenHeader({ title, subtitle, left, right }: ScreenHeaderProps
           </AppText>
         )}
         {subtitle !== undefined && (
-          <AppText variant="caption" color="textMuted" {...textProps}>
+          <AppText variant="caption" color="textMuted" {...textProps} numberOfLines={2}>
             {subtitle}
           </AppText>
         )}

@@ -8,3 +8,8 @@ export function fitFontSize(text: string, fontSize: number, maxWidth: number): n
   const widthInEm = (text.length - separatorCount) * GLYPH_WIDTH + separatorCount * SEPARATOR_WIDTH;
   return Math.min(fontSize, Math.floor(maxWidth / widthInEm));
 }
+
+/** Returns `fontSize`, reduced until no word of `name` has to be split to fit in `maxWidth`. */
+export function fitNameFontSize(name: string, fontSize: number, maxWidth: number): number {
+  return Math.min(...name.split(' ').map((word) => fitFontSize(word, fontSize, maxWidth)));
+}

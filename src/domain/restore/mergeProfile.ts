@@ -21,12 +21,11 @@ export interface ProfileMerge {
   unknownPlayerCount: number;
 }
 
-/** A group without players has no games either, because a player of a game cannot be deleted. */
-function findUntouchedGroup({ groups, players }: Profile, backup: Backup): Group | null {
+/** Returns the device's only group if it has no games and `backup` does not contain it. */
+function findUnusedGroup({ groups }: Profile, localGames: readonly Game[], backup: Backup): Group | null {
   const [group] = groups;
-  if (!group || groups.length > 1 || players.length > 0) return null;
-  const isInBackup = backup.groups.some(({ id }) => id === group.id);
-  return group.createdAt === group.updatedAt && !isInBackup ? group : null;
+  if (!group || groups.length > 1 || localGames.some((game) => game.groupId === group.id)) return null;
+  return backup.groups.some(({ id }) => id === group.id) ? null : group;
 }
 
 function createUnknownPlayers(games: readonly Game[], players: readonly Player[]): Player[] {
@@ -47,11 +46,14 @@ function createUnknownPlayers(games: readonly Game[], players: readonly Player[]
 /** `localProfile` is null when it is unreadable. `games` are the merged games of the backup's groups. */
 export function mergeProfile(
   localProfile: Profile | null,
+  localGames: readonly Game[],
   backup: Backup,
   games: readonly Game[],
 ): ProfileMerge {
   const baseProfile = localProfile ?? createProfile(backup.groups[0]);
-  const replacedGroup = localProfile && findUntouchedGroup(localProfile, backup);
+  const unusedGroup = localProfile && findUnusedGroup(localProfile, localGames, backup);
+  const isUntouched = unusedGroup?.createdAt === unusedGroup?.updatedAt && baseProfile.players.length === 0;
+  const replacedGroup = isUntouched ? unusedGroup : null;
   const localGroups = localProfile && !replacedGroup ? localProfile.groups : [];
 
   const groups = mergeRecords(localGroups, backup.groups);
@@ -71,12 +73,17 @@ export function mergeProfile(
     uniquePlayersPerGroup.flatMap(({ records }) => records).map((player) => [player.id, player]),
   );
 
-  const currentGroupId = replacedGroup ? backup.groups[0].id : baseProfile.settings.currentGroupId;
+  // An unused group goes last, because without Pro new games start in the first group only.
+  const orderedGroups = [
+    ...uniqueGroups.records.filter(({ id }) => id !== unusedGroup?.id),
+    ...uniqueGroups.records.filter(({ id }) => id === unusedGroup?.id),
+  ];
+  const currentGroupId = unusedGroup ? backup.groups[0].id : baseProfile.settings.currentGroupId;
   return {
     profile: {
       ...baseProfile,
       settings: { ...baseProfile.settings, currentGroupId },
-      groups: uniqueGroups.records,
+      groups: orderedGroups,
       players: allPlayers.map((player) => uniquePlayersById.get(player.id) ?? player),
     },
     addedGroupCount: groups.added.length,

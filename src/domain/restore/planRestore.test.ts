@@ -54,3 +54,22 @@ test.each([
 ])('finds a contradiction with the device at %p', (expectedPath, localPlayers, localGame) => {
   expect(findContradiction(localPlayers, [localGame], BACKUP)).toBe(expectedPath);
 });
+
+describe('with one local group that has players', () => {
+  const localGroup = buildGroup({ id: 'local', name: 'My table' });
+  const profile = buildProfile({ groups: [localGroup], players: buildPlayers(['Eve'], 'local') });
+
+  test('puts the restored group first when the local one has no games', () => {
+    expect(planRestore(profile, [], BACKUP).profile.groups).toEqual([buildGroup(), localGroup]);
+  });
+
+  test('switches to the restored group when the local one has no games', () => {
+    expect(planRestore(profile, [], BACKUP).profile.settings.currentGroupId).toBe('group-1');
+  });
+
+  test('keeps the local group first when it has a game', () => {
+    const localGames = [buildGame({ id: 'local-game', groupId: 'local' })];
+
+    expect(planRestore(profile, localGames, BACKUP).profile.groups).toEqual([localGroup, buildGroup()]);
+  });
+});

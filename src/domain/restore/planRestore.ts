@@ -42,7 +42,7 @@ export function planRestore(
     localGames.filter((game) => groupIds.has(game.groupId)),
     backup.games,
   );
-  const profileMerge = mergeProfile(localProfile, backup, games.all);
+  const profileMerge = mergeProfile(localProfile, localGames, backup, games.all);
   const { groups, settings } = profileMerge.profile;
 
   const restoredGames = new Set([...games.added, ...games.updated]);

@@ -45,8 +45,8 @@ test("the partner's cards and a penalty have their own lines", async () => {
 });
 
 test.each([
-  [1, 'Ann dealt · both teams opened with 50'],
-  [2, 'Cara dealt · Team A opened with 90, Team B with 50'],
+  [1, 'Ann dealt · both teams needed 50 to open'],
+  [2, 'Cara dealt · Team A needed 90 to open, Team B 50'],
 ])('hand %d shows the dealer and the minimums that applied', async (handNumber, expectedText) => {
   await openDetails(handNumber, { hands: [REFERENCE_HAND, REFERENCE_HAND] });
 

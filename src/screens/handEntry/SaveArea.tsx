@@ -12,20 +12,33 @@ import { describeActionError } from '../common/describeActionError';
 import { useAsyncAction } from '../common/useAsyncAction';
 import { useHandForm, useHandFormState } from './HandFormContext';
 import { ScreenFooter } from '../../ui/ScreenFooter';
+import { isEmptyNewHand } from '../../domain/handDraft';
 
 /** The Save button, or the keypad that contains it, with the error of a failed write. */
 export function SaveArea({ onSaved }: { onSaved: () => void }) {
   const { t } = useI18n();
-  const { device } = useServices();
+  const { device, dialogs } = useServices();
   const { saveHand } = useActions();
   const form = useHandForm();
   const isKeypadVisible = useHandFormState((state) => state.focus !== null);
   const hasDraftWriteFailed = useAppState((state) => state.hasDraftWriteFailed);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
+  function confirmEmptyHand(): Promise<boolean> {
+    return dialogs.requestConfirmation({
+      title: t('handEntry.emptyTitle'),
+      message: t('handEntry.emptyMessage'),
+      confirmLabel: t('common.save'),
+      cancelLabel: t('common.keepEditing'),
+      isDestructive: false,
+    });
+  }
+
   const saveAction = useAsyncAction(async () => {
+    const { draft } = form.store.getState();
+    if (isEmptyNewHand(draft, form.game) && !(await confirmEmptyHand())) return;
     setErrorMessage(null);
-    const result = await saveHand(form.store.getState().draft);
+    const result = await saveHand(draft);
     if (result.ok) {
       onSaved();
       return;

@@ -95,3 +95,22 @@ describe('Delete', () => {
     expect(screen.queryByRole('button', { name: 'Delete hand' })).toBeNull();
   });
 });
+
+describe('a new hand with nothing entered', () => {
+  test('is not saved when the question is declined', async () => {
+    const { dialogs, storage } = await openHandEntry();
+    dialogs.answerNextConfirmation(false);
+
+    await pressButton('Save hand');
+
+    expect(readStoredGames(storage)[0].hands).toEqual([]);
+  });
+
+  test('is saved when the question is confirmed', async () => {
+    await openHandEntry();
+
+    await saveHand();
+
+    expect(getHandRows()).toEqual(['Hand 1: Team A 0, Team B 0']);
+  });
+});

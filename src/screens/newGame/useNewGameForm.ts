@@ -49,6 +49,14 @@ export function useNewGameForm() {
     else if (openTeamIndex !== undefined) setSeating(seatPlayer(seating, playerId, openTeamIndex));
   }
 
+  // A player who is added while the form is open takes the next empty seat.
+  const [playerCount, setPlayerCount] = useState(players.length);
+  const newestPlayer = players.at(-1);
+  if (players.length !== playerCount) {
+    setPlayerCount(players.length);
+    if (newestPlayer && players.length > playerCount) togglePlayer(newestPlayer.id);
+  }
+
   return {
     players,
     seating,

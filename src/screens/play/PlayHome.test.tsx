@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildFinishedGame, buildGame, buildPlayers, buildProfile } from '../../../test/builders';
 import { renderApp } from '../../../test/renderApp';
 import { getAccessibleNames } from '../../../test/screenQueries';
+import { pressButton } from '../../../test/userActions';
 
 test('a fresh install asks for four players', async () => {
   await renderApp();
@@ -34,4 +35,12 @@ test('the last game is the newest finished one', async () => {
   expect(getAccessibleNames(/Winner: /)).toEqual([
     'Mar 3, 2026, Team A: 0, Team B: 6,000, Winner: Team B, Classic',
   ]);
+});
+
+test('a fresh install offers to restore a backup', async () => {
+  await renderApp();
+
+  await pressButton('Restore a backup');
+
+  expect(await screen.findByRole('button', { name: 'Choose a file' })).toBeOnTheScreen();
 });

@@ -31,7 +31,7 @@ import { useAppNavigation } from '../common/useAppNavigation';
 import { useOpenNewGame } from '../common/useOpenNewGame';
 import { selectVisiblePlayerCount } from '../common/selectVisiblePlayerCount';
 
-function AddPlayersPrompt({ playerCount }: { playerCount: number }) {
+function AddPlayersPrompt({ playerCount, isFirstLaunch }: { playerCount: number; isFirstLaunch: boolean }) {
   const { t } = useI18n();
   const navigation = useAppNavigation();
   const fanWidth = Math.min(useContentWidth() * 0.88, 380);
@@ -54,6 +54,9 @@ function AddPlayersPrompt({ playerCount }: { playerCount: number }) {
       }
     >
       <Button label={t('play.addPlayers')} icon={UserPlus} onPress={openPlayers} />
+      {isFirstLaunch && (
+        <Button label={t('restore.title')} variant="plain" onPress={() => navigation.navigate('Restore')} />
+      )}
     </EmptyState>
   );
 }
@@ -97,7 +100,11 @@ export function PlayHome({ lastGame, onOpenGame }: PlayHomeProps) {
   return (
     <Screen header={<TabHeader title={t('common.appName')} right={isFirstLaunch ? null : <GroupButton />} />}>
       <UnreadableGamesNotice />
-      {playerCount < SEAT_COUNT ? <AddPlayersPrompt playerCount={playerCount} /> : <NewGamePanel />}
+      {playerCount < SEAT_COUNT ? (
+        <AddPlayersPrompt playerCount={playerCount} isFirstLaunch={isFirstLaunch} />
+      ) : (
+        <NewGamePanel />
+      )}
       {lastGame && (
         <Section title={t('play.lastGame')}>
           <Card>

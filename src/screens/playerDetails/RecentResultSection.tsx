@@ -11,6 +11,7 @@ import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { usePlayerNames } from '../common/usePlayerNames';
 import { getGameDate } from '../../domain/game';
+import { isWonByDreamHand } from '../../domain/gameOutcome';
 
 function ResultRow({ result: { game, teamIndex, partnerId, isWin } }: { result: GameResult }) {
   const { t, formatDate } = useI18n();
@@ -32,7 +33,13 @@ function ResultRow({ result: { game, teamIndex, partnerId, isWin } }: { result: 
 
   return (
     <View accessible>
-      <ListRow title={title} subtitle={subtitle} leading={badge} />
+      <ListRow
+        title={title}
+        subtitle={
+          isWonByDreamHand(game) ? [subtitle, t('specialHands.dreamHand.name')].join(' · ') : subtitle
+        }
+        leading={badge}
+      />
     </View>
   );
 }

@@ -12,6 +12,7 @@ import { TEAM_COLOR_NAMES } from '../../ui/theme/colors';
 import { SCREEN_MARGIN } from '../../ui/theme/metrics';
 import { useColors } from '../../ui/theme/ThemeContext';
 import { describeTeamTotal } from '../common/describeTeamTotal';
+import { fitNameFontSize } from '../../ui/fitFontSize';
 
 /** One team's total and minimum. The text is sized by the window, so the system text size does not apply. */
 export function TableHalf({ game, teamIndex }: { game: Game; teamIndex: TeamIndex }) {
@@ -22,6 +23,7 @@ export function TableHalf({ game, teamIndex }: { game: Game; teamIndex: TeamInde
   const total = calculateTotals(game)[teamIndex];
   const minimum = getOpeningMinimum(total, game.rulesSnapshot);
   const colorName = TEAM_COLOR_NAMES[teamIndex];
+  const maxWidth = width - 2 * SCREEN_MARGIN;
   const labelSize = height * 0.032;
   const labelStyle = { fontSize: labelSize, lineHeight: labelSize * 1.3 };
 
@@ -35,12 +37,12 @@ export function TableHalf({ game, teamIndex }: { game: Game; teamIndex: TeamInde
             color={colorName}
             allowFontScaling={false}
             numberOfLines={2}
-            style={labelStyle}
+            style={[labelStyle, { fontSize: fitNameFontSize(name, labelSize, maxWidth) }]}
           >
             {name}
           </AppText>
         </View>
-        <ScoreText size={height * 0.14} maxWidth={width - 2 * SCREEN_MARGIN} isScalable={false}>
+        <ScoreText size={height * 0.14} maxWidth={maxWidth} isScalable={false}>
           {formatNumber(total)}
         </ScoreText>
       </View>

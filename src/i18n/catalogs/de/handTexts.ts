@@ -13,6 +13,8 @@ export const handTexts: Translation<typeof englishTexts> = {
     countCards: 'Karten zählen: {{label}}',
     save: 'Runde speichern',
     moveToPartner: '{{points, number}} als Partnerkarten zählen',
+    emptyTitle: 'Leere Runde speichern?',
+    emptyMessage: 'Es wurde nichts eingetragen. Beide Teams erhalten 0 Punkte.',
     discardTitle: 'Diese Runde verwerfen?',
     draftNotStored:
       'Diese Runde konnte nicht zwischengespeichert werden. Speichere sie, bevor du die App verlässt.',

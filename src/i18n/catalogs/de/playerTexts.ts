@@ -32,7 +32,7 @@ export const playerTexts: Translation<typeof englishTexts> = {
     deleteMessage: 'Diese Person hat noch keine Partie gespielt, es gehen also keine Punkte verloren.',
     cannotDeleteTitle: '{{name}} kann nicht gelöscht werden',
     hideInsteadMessage:
-      'Diese Person gehört zu einer gespeicherten Partie. Blende sie stattdessen aus: Sie behält ihren Verlauf, steht für neue Partien aber nicht zur Wahl.',
+      'Diese Person gehört zu einer gespeicherten, vielleicht abgebrochenen Partie. Blende sie stattdessen aus: Sie behält ihren Verlauf, steht für neue Partien aber nicht zur Wahl.',
     alreadyHiddenMessage: 'Diese Person gehört zu einer gespeicherten Partie und bleibt ausgeblendet.',
   },
   groups: {

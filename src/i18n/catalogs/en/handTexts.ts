@@ -10,6 +10,8 @@ export const handTexts = {
     countCards: 'Count cards: {{label}}',
     save: 'Save hand',
     moveToPartner: 'Count {{points, number}} as the partner’s cards',
+    emptyTitle: 'Save an empty hand?',
+    emptyMessage: 'Nothing has been entered. Both teams score 0.',
     discardTitle: 'Discard this hand?',
     draftNotStored: "Couldn't keep a safety copy of this hand. Save it before you leave the app.",
   },
@@ -67,9 +69,9 @@ export const handTexts = {
     no: 'No',
   },
   handDetails: {
-    sameMinimum: '{{dealer}} dealt · both teams opened with {{minimum, number}}',
+    sameMinimum: '{{dealer}} dealt · both teams needed {{minimum, number}} to open',
     differentMinimums:
-      '{{dealer}} dealt · {{firstTeam}} opened with {{firstMinimum, number}}, {{secondTeam}} with {{secondMinimum, number}}',
+      '{{dealer}} dealt · {{firstTeam}} needed {{firstMinimum, number}} to open, {{secondTeam}} {{secondMinimum, number}}',
     handScore: 'Hand score',
     totalAfter: 'Total after this hand',
     row: '{{label}}: {{firstTeam}} {{firstValue}}, {{secondTeam}} {{secondValue}}',

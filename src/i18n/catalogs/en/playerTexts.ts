@@ -28,7 +28,7 @@ export const playerTexts = {
     deleteMessage: "This player hasn't played a game, so no scores are lost.",
     cannotDeleteTitle: "{{name}} can't be deleted",
     hideInsteadMessage:
-      "This player is part of a saved game. Hide them instead: they keep their history but can't be picked for a new game.",
+      "This player is part of a saved game, possibly an abandoned one. Hide them instead: they keep their history but can't be picked for a new game.",
     alreadyHiddenMessage: 'This player is part of a saved game and stays hidden.',
   },
   groups: {

@@ -13,6 +13,8 @@ export const handTexts: Translation<typeof englishTexts> = {
     countCards: 'Contar cartas: {{label}}',
     save: 'Guardar mano',
     moveToPartner: 'Contar {{points, number}} como cartas del compañero',
+    emptyTitle: '¿Guardar una mano vacía?',
+    emptyMessage: 'No has anotado nada. Los dos equipos suman 0.',
     discardTitle: '¿Descartar esta mano?',
     draftNotStored: 'No se pudo guardar un borrador de esta mano. Guárdala antes de salir de la app.',
   },

@@ -32,7 +32,7 @@ export const playerTexts: Translation<typeof englishTexts> = {
     deleteMessage: 'No ha jugado ninguna partida, así que no se pierde ningún resultado.',
     cannotDeleteTitle: 'No se puede eliminar a {{name}}',
     hideInsteadMessage:
-      'Figura en una partida guardada. Puedes ocultar su perfil: conserva su historial, pero no se podrá elegir para una partida nueva.',
+      'Figura en una partida guardada, quizá abandonada. Puedes ocultar su perfil: conserva su historial, pero no se podrá elegir para una partida nueva.',
     alreadyHiddenMessage: 'Figura en una partida guardada y su perfil sigue oculto.',
   },
   groups: {

@@ -13,6 +13,8 @@ export const handTexts: Translation<typeof englishTexts> = {
     countCards: 'Compter les cartes\u00A0: {{label}}',
     save: 'Enregistrer',
     moveToPartner: 'Compter {{points, number}} comme cartes du partenaire',
+    emptyTitle: 'Enregistrer une manche vide\u00A0?',
+    emptyMessage: 'Rien n’a été saisi. Les deux équipes marquent 0.',
     discardTitle: 'Quitter sans enregistrer cette manche\u00A0?',
     draftNotStored:
       'Impossible de garder un brouillon de cette manche. Enregistrez-la avant de quitter l’app.',

@@ -32,7 +32,7 @@ export const playerTexts: Translation<typeof englishTexts> = {
     deleteMessage: 'Cette personne n’a joué aucune partie\u00A0: aucun score ne sera perdu.',
     cannotDeleteTitle: 'Impossible de supprimer {{name}}',
     hideInsteadMessage:
-      'Cette personne figure dans une partie enregistrée. Masquez-la plutôt\u00A0: elle garde son historique, mais n’est plus proposée pour une nouvelle partie.',
+      'Cette personne figure dans une partie enregistrée, peut-être abandonnée. Masquez-la plutôt\u00A0: elle garde son historique, mais n’est plus proposée pour une nouvelle partie.',
     alreadyHiddenMessage: 'Cette personne figure dans une partie enregistrée et reste masquée.',
   },
   groups: {

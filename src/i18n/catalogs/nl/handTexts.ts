@@ -13,6 +13,8 @@ export const handTexts: Translation<typeof englishTexts> = {
     countCards: 'Kaarten tellen: {{label}}',
     save: 'Ronde opslaan',
     moveToPartner: '{{points, number}} als kaarten van de partner tellen',
+    emptyTitle: 'Lege ronde opslaan?',
+    emptyMessage: 'Er is niets ingevuld. Beide teams scoren 0.',
     discardTitle: 'Deze ronde niet opslaan?',
     draftNotStored: 'Kan geen concept van deze ronde bewaren. Sla de ronde op voordat je de app verlaat.',
   },

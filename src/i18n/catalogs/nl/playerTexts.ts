@@ -31,7 +31,7 @@ export const playerTexts: Translation<typeof englishTexts> = {
     deleteMessage: 'Deze speler heeft nog niet gespeeld, dus er gaan geen scores verloren.',
     cannotDeleteTitle: 'Je kunt {{name}} niet verwijderen',
     hideInsteadMessage:
-      'Deze speler komt voor in een opgeslagen spel. Verbergen kan wel: de historie blijft, maar je kunt de speler niet kiezen voor een nieuw spel.',
+      'Deze speler komt voor in een opgeslagen, mogelijk afgebroken spel. Verbergen kan wel: de historie blijft, maar je kunt de speler niet kiezen voor een nieuw spel.',
     alreadyHiddenMessage: 'Deze speler komt voor in een opgeslagen spel en blijft verborgen.',
   },
   groups: {

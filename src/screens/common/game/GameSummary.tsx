@@ -12,6 +12,7 @@ import { useColors } from '../../../ui/theme/ThemeContext';
 import { Touchable } from '../../../ui/Touchable';
 import { usePlayerNames } from '../usePlayerNames';
 import { describeTeamTotal } from '../describeTeamTotal';
+import { isWonByDreamHand } from '../../../domain/gameOutcome';
 
 const MAX_TOTAL_WIDTH = 120;
 
@@ -60,6 +61,11 @@ export function GameSummary({ game, onPress }: { game: Game; onPress: () => void
           </View>
         );
       })}
+      {isWonByDreamHand(game) && (
+        <AppText variant="caption" color="primary">
+          {t('result.dreamHand')}
+        </AppText>
+      )}
     </Touchable>
   );
 }

@@ -9,7 +9,7 @@ import { useI18n } from '../../../i18n/I18nContext';
 import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
 import { ScoreChart } from '../../../ui/chart/ScoreChart';
-import { fitFontSize } from '../../../ui/fitFontSize';
+import { fitNameFontSize } from '../../../ui/fitFontSize';
 import { ScoreText } from '../../../ui/ScoreText';
 import { TeamColumns } from '../../../ui/TeamColumns';
 import { TeamLabel } from '../../../ui/TeamLabel';
@@ -23,13 +23,8 @@ import { useAppNavigation } from '../useAppNavigation';
 import { usePlayerNames } from '../usePlayerNames';
 import { describeTeamTotal } from '../describeTeamTotal';
 
-/** Shrinks the font until the longest word fits on one line. */
 function WinnerName({ name }: { name: string }) {
-  const contentWidth = useContentWidth();
-  const wordSizes = name
-    .split(' ')
-    .map((word) => fitFontSize(word, TYPOGRAPHY.largeTitle.fontSize, contentWidth));
-  const fontSize = Math.min(...wordSizes);
+  const fontSize = fitNameFontSize(name, TYPOGRAPHY.largeTitle.fontSize, useContentWidth());
   return (
     <AppText
       variant="largeTitle"
