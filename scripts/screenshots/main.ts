@@ -1,16 +1,12 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { availableParallelism, tmpdir } from 'node:os';
-import path from 'node:path';
+import { rmSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import type { Browser } from 'playwright-core';
-import { launchChromium } from '../launchChromium';
-import { runExpo } from '../release/runExpo';
+import { runWithPreview } from '../runWithPreview';
 import { verifyChecks } from './checks/verifyChecks';
 import { listJobs, type Job } from './listJobs';
 import { OUTPUT_DIRECTORY } from './Recorder';
 import { runScenario } from './runScenario';
-import { servePreview } from './servePreview';
 
-const PREVIEW_DIRECTORY = path.resolve(__dirname, '../../dev');
 const MAX_PAGE_COUNT = 4;
 
 async function runJobs(browser: Browser, previewUrl: string, jobs: Job[]): Promise<void> {
@@ -40,16 +36,10 @@ async function takeScreenshots(filter: string | undefined): Promise<void> {
   if (jobs.length === 0) throw new Error(`No job name matches: filter=${String(filter)}`);
   if (filter === undefined) rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
 
-  const browser = await launchChromium();
-  const exportDirectory = mkdtempSync(path.join(tmpdir(), 'canasta-preview-'));
-  try {
+  await runWithPreview(async (browser, previewUrl) => {
     await verifyChecks(browser);
-    runExpo(PREVIEW_DIRECTORY, ['export', '--platform', 'web', '--output-dir', exportDirectory]);
-    await runJobs(browser, await servePreview(exportDirectory), jobs);
-  } finally {
-    await browser.close();
-    rmSync(exportDirectory, { recursive: true });
-  }
+    await runJobs(browser, previewUrl, jobs);
+  });
 }
 
 void takeScreenshots(process.argv[2]);

@@ -2,7 +2,7 @@ import type { Page } from 'playwright-core';
 
 const MAX_FRAME_COUNT = 600;
 
-/** Resolves when the images are decoded and no element has moved for two consecutive frames. */
+/** Resolves when the images are decoded, and for two consecutive frames nothing moved or was shielded. */
 export async function waitForStableLayout(page: Page): Promise<void> {
   await page.evaluate(async (maxFrameCount) => {
     await Promise.all([...document.images].map((image) => image.decode()));
@@ -17,7 +17,8 @@ export async function waitForStableLayout(page: Page): Promise<void> {
         const { x, y, width, height } = element.getBoundingClientRect();
         return [x, y, width, height];
       }).join();
-      stableFrameCount = layout === previousLayout ? stableFrameCount + 1 : 0;
+      const isShielded = document.querySelector('[data-testid="tap-shield"]') !== null;
+      stableFrameCount = layout === previousLayout && !isShielded ? stableFrameCount + 1 : 0;
       previousLayout = layout;
     }
   }, MAX_FRAME_COUNT);

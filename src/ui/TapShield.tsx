@@ -15,5 +15,7 @@ export function TapShield() {
     return () => clearTimeout(timer);
   }, []);
 
-  return isActive ? <View aria-hidden collapsable={false} style={StyleSheet.absoluteFill} /> : null;
+  return isActive ? (
+    <View testID="tap-shield" aria-hidden collapsable={false} style={StyleSheet.absoluteFill} />
+  ) : null;
 }
