@@ -1,3 +1,6 @@
+// Expo's live reload calls Promise.withResolvers, which Node 20 lacks.
+require('core-js/stable/promise/with-resolvers');
+
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
