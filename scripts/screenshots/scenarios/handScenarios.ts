@@ -12,6 +12,9 @@ export const HAND_SCENARIOS: Scenario[] = [
       const jokers = createTeamSteps(app, t, 'Jokers');
       await app.tapControl(t('scoreboard.addHand'));
       await app.captureScreen('hand-entry-empty', t('handEntry.save'));
+      await app.tapControl(t('handEntry.save'));
+      await app.captureScreen('empty-hand-dialog', t('handEntry.emptyTitle'));
+      await app.tapDialogButton(t('common.keepEditing'));
       await aces.enterPoints('inHandPoints', 35);
       await app.tapControl(t('keypad.hide'));
       await aces.goOut();

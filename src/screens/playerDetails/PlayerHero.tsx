@@ -12,13 +12,18 @@ import { Avatar } from '../../ui/Avatar';
 import { HeroPanel } from '../../ui/HeroPanel';
 import { RADII } from '../../ui/theme/metrics';
 import { useColors } from '../../ui/theme/ThemeContext';
-import { MAX_CONTROL_FONT_SCALE } from '../../ui/theme/typography';
+import { TYPOGRAPHY, MAX_CONTROL_FONT_SCALE } from '../../ui/theme/typography';
 import { Touchable } from '../../ui/Touchable';
 import { useHasRoomForAvatar } from '../../ui/useHasRoomForAvatar';
 import { useAppNavigation } from '../common/useAppNavigation';
 import { useAsyncAction } from '../common/useAsyncAction';
 import { useDialogs } from '../common/useDialogs';
 import { usePlayerDeletion } from './usePlayerDeletion';
+import { fitNameFontSize } from '../../ui/fitFontSize';
+import { useContentWidth } from '../../ui/useContentWidth';
+
+const AVATAR_SIZE = 64;
+const AVATAR_GAP = 16;
 
 /** At a font scale of 1. */
 const MIN_ACTION_WIDTH = 88;
@@ -54,6 +59,8 @@ export function PlayerHero({ player }: { player: Player }) {
   const { setPlayerHidden } = useActions();
   const { reportFailure } = useDialogs();
   const hasAvatar = useHasRoomForAvatar();
+  const nameWidth = useContentWidth() - (hasAvatar ? AVATAR_SIZE + AVATAR_GAP : 0);
+  const fontSize = fitNameFontSize(player.name, TYPOGRAPHY.title.fontSize, nameWidth);
   const requestDeletion = usePlayerDeletion(player);
   const visibilityToggle = useAsyncAction(async () => {
     reportFailure(await setPlayerHidden(player.id, !player.hidden));
@@ -62,9 +69,14 @@ export function PlayerHero({ player }: { player: Player }) {
   return (
     <HeroPanel>
       <View style={styles.identity}>
-        {hasAvatar && <Avatar name={player.name} size={64} />}
+        {hasAvatar && <Avatar name={player.name} size={AVATAR_SIZE} />}
         <View style={styles.texts}>
-          <AppText role="heading" variant="title" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+          <AppText
+            role="heading"
+            variant="title"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            style={{ fontSize }}
+          >
             {player.name}
           </AppText>
           <AppText variant="secondary" color="textMuted">
@@ -92,7 +104,7 @@ export function PlayerHero({ player }: { player: Player }) {
 }
 
 const styles = StyleSheet.create({
-  identity: { flexDirection: 'row', alignItems: 'center', gap: 16 },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: AVATAR_GAP },
   texts: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 4 },
   action: {
